@@ -1,0 +1,11 @@
+export type EnqueueTask = <Result>(task: () => Promise<Result>) => Promise<Result>;
+
+/** Runs tasks one at a time, in call order. A rejected task does not stop the ones after it. */
+export function createSerialQueue(): EnqueueTask {
+  let lastTask: Promise<unknown> = Promise.resolve();
+  return (task) => {
+    const result = lastTask.then(task);
+    lastTask = Promise.allSettled([result]);
+    return result;
+  };
+}

@@ -1,0 +1,32 @@
+import type { Services } from '@/services/services';
+import { createRepository } from '@/storage/repository';
+import { createSerialQueue } from '@/storage/serialQueue';
+
+import { createFrameTableCache, type LoadFrameTable } from './frameTableCache';
+import { createLibraryStore, type LibraryStore } from './libraryStore';
+import { createSettingsStore, type SettingsStore } from './settingsStore';
+import type { StoreDependencies } from './storeDependencies';
+
+/** State that lives as long as the app does. Camera and Review create their own stores. */
+export interface AppStores {
+  library: LibraryStore;
+  settings: SettingsStore;
+  loadFrameTable: LoadFrameTable;
+}
+
+export function createAppStores(
+  services: StoreDependencies['services'] & Pick<Services, 'keyValueStore'>,
+  onWriteFailure: StoreDependencies['onWriteFailure'],
+): AppStores {
+  const dependencies = {
+    services,
+    repository: createRepository(services.keyValueStore),
+    enqueueTask: createSerialQueue(),
+    onWriteFailure,
+  };
+  return {
+    library: createLibraryStore(dependencies),
+    settings: createSettingsStore(dependencies),
+    loadFrameTable: createFrameTableCache(services.videoFiles),
+  };
+}

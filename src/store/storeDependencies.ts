@@ -1,0 +1,25 @@
+import type { Services } from '@/services/services';
+import type { Repository } from '@/storage/repository';
+import type { EnqueueTask } from '@/storage/serialQueue';
+
+export interface StoreDependencies {
+  services: Pick<Services, 'videoFiles' | 'system' | 'getTimestampMs' | 'createId'>;
+  repository: Repository;
+  /** The one queue through which every load and write passes. */
+  enqueueTask: EnqueueTask;
+  onWriteFailure(error: unknown): void;
+}
+
+/** Resolves false after reporting a rejected write. */
+export async function attemptWrite(
+  write: Promise<void>,
+  { onWriteFailure }: StoreDependencies,
+): Promise<boolean> {
+  try {
+    await write;
+    return true;
+  } catch (error) {
+    onWriteFailure(error);
+    return false;
+  }
+}

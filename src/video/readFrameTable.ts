@@ -1,0 +1,75 @@
+import { CustomSource, EncodedPacketSink, Input, type InputVideoTrack, MP4, QTFF } from 'mediabunny';
+
+import type { FrameTable } from '@/logic/types';
+import { InvalidVideoError } from '@/services/videoFiles';
+
+export interface RangeReader {
+  sizeBytes: number;
+  /** `end` is exclusive. */
+  readRange(start: number, end: number): Uint8Array | Promise<Uint8Array>;
+}
+
+const METADATA_ONLY = { metadataOnly: true };
+
+async function readFrameTicks(track: InputVideoTrack, timescale: number): Promise<number[]> {
+  const sink = new EncodedPacketSink(track);
+  const ticks = new Set<number>();
+  let packet = await sink.getFirstPacket(METADATA_ONLY);
+  while (packet) {
+    // A negative timestamp belongs to a frame that the edit list hides.
+    if (packet.timestamp >= 0) ticks.add(Math.round(packet.timestamp * timescale));
+    packet = await sink.getNextPacket(packet, METADATA_ONLY);
+  }
+  if (ticks.size === 0) throw new InvalidVideoError('The video track has no frames');
+  // The sink returns null for a sample that the index lists but that lies beyond the end of the file.
+  if (!(await sink.getPacket(Infinity, METADATA_ONLY))) {
+    throw new InvalidVideoError(`The file is truncated after ${ticks.size} frames`);
+  }
+  // Packets are in decode order, which differs from presentation order when there are B-frames.
+  return Array.from(Float64Array.from(ticks).sort());
+}
+
+async function parseFrameTable(input: Input): Promise<FrameTable> {
+  if (!(await input.canRead())) throw new InvalidVideoError('The file is not an MP4 or QuickTime video');
+  const track = await input.getPrimaryVideoTrack();
+  if (!track) throw new InvalidVideoError('The file has no video track, or is truncated before its index');
+  const timescale = await track.getTimeResolution();
+  return {
+    timescale,
+    frameTicks: await readFrameTicks(track, timescale),
+    widthPx: await track.getDisplayWidth(),
+    heightPx: await track.getDisplayHeight(),
+    rotationDegrees: await track.getRotation(),
+  };
+}
+
+/**
+ * Reads the container's index only, never the picture data. It rejects with the reader's own error when a
+ * read fails, and with `InvalidVideoError` when the content is at fault.
+ */
+export async function readFrameTable({ sizeBytes, readRange }: RangeReader): Promise<FrameTable> {
+  if (sizeBytes === 0) throw new InvalidVideoError('The file is empty');
+
+  const readErrors: unknown[] = [];
+  const source = new CustomSource({
+    getSize: () => sizeBytes,
+    async read(start, end) {
+      try {
+        return await readRange(start, end);
+      } catch (error) {
+        readErrors.push(error);
+        throw error;
+      }
+    },
+  });
+  const input = new Input({ formats: [MP4, QTFF], source });
+  try {
+    return await parseFrameTable(input);
+  } catch (error) {
+    if (readErrors.length > 0) throw readErrors[0];
+    if (error instanceof InvalidVideoError) throw error;
+    throw new InvalidVideoError(`The file's index is damaged: ${String(error)}`, { cause: error });
+  } finally {
+    input.dispose();
+  }
+}
