@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/theme/metrics';
+
+import { AppText } from './AppText';
+
+interface StateMessageProps {
+  /** An `IconMedallion` or a drawing. */
+  illustration: ReactNode;
+  title: string;
+  message: string;
+  /** The buttons that lead on. */
+  children?: ReactNode;
+}
+
+/** An empty, denied or failed state that fills the remaining space. */
+export function StateMessage({ illustration, title, message, children }: StateMessageProps) {
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      {illustration}
+      <View style={styles.texts}>
+        <AppText variant="title" role="heading" style={styles.centered}>
+          {title}
+        </AppText>
+        <AppText color="textSecondary" style={styles.centered}>
+          {message}
+        </AppText>
+      </View>
+      <View style={styles.actions}>{children}</View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 20, padding: SPACING.xl },
+  texts: { maxWidth: 360, gap: SPACING.sm },
+  centered: { textAlign: 'center' },
+  actions: { minWidth: 208, maxWidth: '100%', gap: SPACING.sm },
+});

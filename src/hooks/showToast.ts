@@ -1,0 +1,9 @@
+import Toast from 'react-native-toast-message';
+
+export type ToastKind = 'success' | 'info' | 'error';
+
+const VISIBILITY_MS: Record<ToastKind, number> = { success: 2500, info: 5000, error: 5000 };
+
+export function showToast(kind: ToastKind, message: string): void {
+  Toast.show({ type: kind, text1: message, visibilityTime: VISIBILITY_MS[kind] });
+}
