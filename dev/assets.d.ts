@@ -1,0 +1,4 @@
+declare module '*.mp4' {
+  const assetModule: number;
+  export default assetModule;
+}

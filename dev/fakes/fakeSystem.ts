@@ -1,0 +1,24 @@
+import type { SystemService } from '@/services/system';
+
+import { version } from '../../package.json';
+
+/** A hidden tab counts as backgrounding. A browser has no orientation lock or haptics to drive. */
+export function createFakeSystem(): SystemService {
+  return {
+    subscribeToAppState(listener) {
+      const notifyListener = () => listener(document.hidden ? 'background' : 'active');
+      document.addEventListener('visibilitychange', notifyListener);
+      return () => document.removeEventListener('visibilitychange', notifyListener);
+    },
+    openSettings: async () => window.alert('On a phone, this opens the system settings for Finishframe.'),
+    lockOrientation: async () => undefined,
+    unlockOrientation: async () => undefined,
+    setKeepAwake: async () => undefined,
+    playHaptic: () => undefined,
+    getLocale: () => ({
+      languageCodes: navigator.languages.map((tag) => new Intl.Locale(tag).language),
+      regionCode: new Intl.Locale(navigator.language).region ?? null,
+    }),
+    getAppVersion: () => version,
+  };
+}

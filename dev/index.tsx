@@ -1,0 +1,19 @@
+import { App } from '@/App';
+import { registerRootComponent } from 'expo';
+import { Suspense, use } from 'react';
+
+
+import { parsePreviewParameters } from './previewParameters';
+import { createPreviewServices } from './previewServices';
+
+const servicesPromise = createPreviewServices(parsePreviewParameters(window.location.search));
+
+function PreviewApp() {
+  return <App services={use(servicesPromise)} />;
+}
+
+registerRootComponent(() => (
+  <Suspense>
+    <PreviewApp />
+  </Suspense>
+));

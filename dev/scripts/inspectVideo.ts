@@ -1,0 +1,11 @@
+import { readFrameTable } from '@/video/readFrameTable';
+import { openAsBlob } from 'node:fs';
+
+
+import { createBlobReader } from '../blobReader';
+
+import { runFileCommand } from './runFileCommand';
+
+runFileCommand('inspect:video', async (filePath) =>
+  readFrameTable(createBlobReader(await openAsBlob(filePath))),
+);

@@ -1,0 +1,5 @@
+import type { FilePicker } from '@/services/filePicker';
+
+export function createDeviceFilePicker(): FilePicker {
+  return {};
+}

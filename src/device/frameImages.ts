@@ -1,0 +1,5 @@
+import type { FrameImages } from '@/services/frameImages';
+
+export function createDeviceFrameImages(): FrameImages {
+  return {};
+}

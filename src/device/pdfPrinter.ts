@@ -1,0 +1,5 @@
+import type { PdfPrinter } from '@/services/pdfPrinter';
+
+export function createDevicePdfPrinter(): PdfPrinter {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PhotoLibrary } from '@/services/photoLibrary';
+
+export function createDevicePhotoLibrary(): PhotoLibrary {
+  return {};
+}

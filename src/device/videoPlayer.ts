@@ -1,0 +1,5 @@
+import type { VideoPlayerService } from '@/services/videoPlayer';
+
+export function createDeviceVideoPlayer(): VideoPlayerService {
+  return {};
+}
