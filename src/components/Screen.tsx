@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '@/theme/ColorSchemeContext';
@@ -7,14 +7,22 @@ import { MAX_CONTENT_WIDTH } from '@/theme/metrics';
 
 import { TrackBackdrop } from './TrackBackdrop';
 
+interface ScreenProps {
+  /** Shrinks the column to the space above the keyboard. */
+  avoidsKeyboard?: boolean;
+  children: ReactNode;
+}
+
 /** The backdrop, the safe area on all four edges, and a centred column. Children add their own padding. */
-export function Screen({ children }: { children: ReactNode }) {
+export function Screen({ avoidsKeyboard = false, children }: ScreenProps) {
   const styles = useStyles();
   return (
     <View style={styles.screen}>
       <TrackBackdrop />
       <SafeAreaView style={styles.safeArea}>
-        <View style={styles.column}>{children}</View>
+        <KeyboardAvoidingView enabled={avoidsKeyboard} behavior="padding" style={styles.column}>
+          {children}
+        </KeyboardAvoidingView>
       </SafeAreaView>
     </View>
   );

@@ -1,3 +1,30 @@
 import type { Messages } from '../en/messages';
 
-export const setup: Messages['setup'] = {};
+export const setup: Messages['setup'] = {
+  title: 'Preparar carrera',
+  editTitle: 'Editar datos',
+  eventName: 'Nombre de la prueba',
+  eventNamePlaceholder: 'p. ej., 100m Serie 1',
+  frameRate: 'Fotogramas por segundo',
+  frameInterval: 'Un fotograma cada {{intervalMs}} ms.',
+  needsDaylight: 'Mejor con luz de día.',
+  maxRate: 'Esta cámara graba hasta {{fps}} fps.',
+  recordedRate: 'Grabada a {{fps}} fps. El cambio se aplica a la próxima grabación.',
+  lanes: 'Calles',
+  laneCount: 'Número de calles',
+  athleteName: 'Atleta en la calle {{lane}}',
+  emptyLane: 'Calle vacía',
+  moveLane: 'Mover al atleta de la calle {{lane}}',
+  moveTitle: 'Mover {{name}} a',
+  marksStay: 'Al mover un nombre, la marca de llegada se queda en su calle.',
+  saveDraft: 'Guardar borrador',
+  continue: 'Continuar',
+  saveChanges: 'Guardar cambios',
+  removeMarks: {
+    title_one: '¿Quitar una marca de llegada?',
+    title_other: '¿Quitar {{count}} marcas de llegada?',
+    message_one: 'Con menos calles se quita la marca de la calle {{lanes}}. El vídeo se conserva.',
+    message_other: 'Con menos calles se quitan las marcas de las calles {{lanes}}. El vídeo se conserva.',
+    confirm: 'Quitar y guardar',
+  },
+};
