@@ -1,5 +1,13 @@
 import { createDraftRace } from '@/logic/race';
-import type { DraftRace, RaceDetails, RaceEdit, RaceRecord, RecordedRace, Rejection } from '@/logic/types';
+import type {
+  Athlete,
+  DraftRace,
+  RaceDetails,
+  RaceEdit,
+  RaceRecord,
+  RecordedRace,
+  Rejection,
+} from '@/logic/types';
 import { purgeRecords } from '@/storage/deletion';
 
 import { addRecords, type LibraryApi, removeRecords } from './libraryState';
@@ -11,6 +19,8 @@ export type StoreFailure = Rejection<'writeFailed' | 'raceNotFound'>;
 export interface RaceActions {
   /** Stops at the first failed write, reports it, and resolves the drafts that were stored. */
   createDraftRaces(projectId: string, detailsList: readonly RaceDetails[]): Promise<DraftRace[]>;
+  /** Skips races that are no longer drafts. Stops at the first failed write, and resolves the number stored. */
+  replaceDraftAthletes(updates: readonly { raceId: string; athletes: Athlete[] }[]): Promise<number>;
   /** Applies `applyEdit` to the latest record once earlier writes are done, writes one key, then publishes. */
   editRace<Race extends RaceRecord, Failure extends Rejection = never>(
     raceId: string,
@@ -36,6 +46,17 @@ export function createRaceActions(
 
   const writeRace = (race: RaceRecord) => attemptWrite(repository.putRace(race), dependencies);
 
+  /** Publishes once for the whole batch, so that its cost stays linear. */
+  async function saveDrafts(drafts: readonly DraftRace[]): Promise<DraftRace[]> {
+    const savedDrafts: DraftRace[] = [];
+    for (const draft of drafts) {
+      if (!(await writeRace(draft))) break;
+      savedDrafts.push(draft);
+    }
+    setState({ races: addRecords<RaceRecord>(getState().races, savedDrafts) });
+    return savedDrafts;
+  }
+
   async function commitEdit<Race extends RaceRecord, Failure extends Rejection>(
     race: RaceRecord,
     edit: RaceEdit<Race, Failure>,
@@ -55,17 +76,23 @@ export function createRaceActions(
           (timestamp, race) => Math.max(timestamp, race.createdAt + 1),
           services.getTimestampMs(),
         );
-        const drafts: DraftRace[] = [];
-        for (const details of detailsList) {
-          const draft = createDraftRace(
-            { id: services.createId(), projectId, createdAt: firstCreatedAt + drafts.length },
-            details,
-          );
-          if (!(await writeRace(draft))) break;
-          drafts.push(draft);
-        }
-        setState({ races: addRecords<RaceRecord>(getState().races, drafts) });
-        return drafts;
+        return saveDrafts(
+          detailsList.map((details, index) =>
+            createDraftRace(
+              { id: services.createId(), projectId, createdAt: firstCreatedAt + index },
+              details,
+            ),
+          ),
+        );
+      }),
+
+    replaceDraftAthletes: (updates) =>
+      enqueueTask(async () => {
+        const drafts = updates.flatMap(({ raceId, athletes }) => {
+          const race = getState().races.get(raceId);
+          return race?.status === 'draft' ? [{ ...race, athletes, laneCount: athletes.length }] : [];
+        });
+        return (await saveDrafts(drafts)).length;
       }),
 
     editRace: (raceId, applyEdit) =>
