@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/app/NotFoundScreen';
+export { ProjectsScreen as default } from '@/components/projects/ProjectsScreen';

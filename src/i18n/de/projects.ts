@@ -1,3 +1,66 @@
 import type { Messages } from '../en/messages';
 
-export const projects: Messages['projects'] = {};
+export const projects: Messages['projects'] = {
+  title: 'Projekte',
+  create: 'Projekt erstellen',
+  new: 'Neues Projekt',
+  edit: 'Projekt bearbeiten',
+  delete: 'Projekt löschen',
+  actionsFor: 'Aktionen für {{name}}',
+  raceCount_one: '{{count}} Rennen',
+  raceCount_other: '{{count}} Rennen',
+  reviewedCount_one: '{{count}} geprüft',
+  reviewedCount_other: '{{count}} geprüft',
+  videoCount_one: '{{count}} Video',
+  videoCount_other: '{{count}} Videos',
+  empty: {
+    title: 'Noch keine Projekte',
+    message: 'Ein Projekt enthält die Rennen eines Wettkampfs oder Trainings.',
+  },
+  form: {
+    name: 'Name',
+    namePlaceholder: 'Sportfest oder Training',
+    venue: 'Ort',
+    venuePlaceholder: 'Optional',
+    date: 'Datum',
+  },
+  calendar: {
+    title: 'Datum wählen',
+    today: 'Heute',
+    previousMonth: 'Voriger Monat',
+    nextMonth: 'Nächster Monat',
+  },
+  deletion: {
+    title: '„{{name}}“ löschen?',
+    noRaces: 'Dieses Projekt enthält keine Rennen. Das lässt sich nicht rückgängig machen.',
+    races: 'Damit löschst du auch {{races}}. Das lässt sich nicht rückgängig machen.',
+    racesAndVideos: 'Damit löschst du auch {{races}} und {{videos}}. Das lässt sich nicht rückgängig machen.',
+    draftRace: 'Damit löschst du das Rennen und seine Startliste. Das lässt sich nicht rückgängig machen.',
+    recordedRace:
+      'Damit löschst du auch Video, Markierungen und Lesezeichen. Das lässt sich nicht rückgängig machen.',
+  },
+  detail: {
+    addRace: 'Rennen hinzufügen',
+    importStartList: 'Startliste importieren',
+    exportCsv: 'Ergebnisse als CSV exportieren',
+    noResults: 'Nimm zuerst ein Rennen auf.',
+    ranking: 'Gesamtwertung',
+    unnamedGroup: 'Läufe',
+    storage: '{{videos}} · {{size}} auf diesem Gerät',
+    empty: {
+      title: 'Noch keine Rennen',
+      message: 'Lege das erste Rennen an oder übernimm alle Läufe aus einer Startliste.',
+    },
+  },
+  race: {
+    open: 'Rennen öffnen',
+    edit: 'Details bearbeiten',
+    results: 'Ergebnisse',
+    delete: 'Rennen löschen',
+    laneCount_one: '{{count}} Bahn',
+    laneCount_other: '{{count}} Bahnen',
+    progress_one: '{{markedCount}} von {{count}} Bahn markiert',
+    progress_other: '{{markedCount}} von {{count}} Bahnen markiert',
+    wonBy: 'gewonnen von {{names}} in {{time}}',
+  },
+};

@@ -1,3 +1,65 @@
 import type { Messages } from '../en/messages';
 
-export const projects: Messages['projects'] = {};
+export const projects: Messages['projects'] = {
+  title: 'Proyectos',
+  create: 'Crear proyecto',
+  new: 'Nuevo proyecto',
+  edit: 'Editar proyecto',
+  delete: 'Eliminar proyecto',
+  actionsFor: 'Acciones para {{name}}',
+  raceCount_one: '{{count}} carrera',
+  raceCount_other: '{{count}} carreras',
+  reviewedCount_one: '{{count}} revisada',
+  reviewedCount_other: '{{count}} revisadas',
+  videoCount_one: '{{count}} vídeo',
+  videoCount_other: '{{count}} vídeos',
+  empty: {
+    title: 'Aún no hay proyectos',
+    message: 'Un proyecto reúne las carreras de una competición o de un entrenamiento.',
+  },
+  form: {
+    name: 'Nombre',
+    namePlaceholder: 'Competición o entrenamiento',
+    venue: 'Lugar',
+    venuePlaceholder: 'Opcional',
+    date: 'Fecha',
+  },
+  calendar: {
+    title: 'Elige una fecha',
+    today: 'Hoy',
+    previousMonth: 'Mes anterior',
+    nextMonth: 'Mes siguiente',
+  },
+  deletion: {
+    title: '¿Eliminar «{{name}}»?',
+    noRaces: 'Este proyecto no tiene carreras. No se puede deshacer.',
+    races: 'Esto elimina también {{races}}. No se puede deshacer.',
+    racesAndVideos: 'Esto elimina también {{races}} y {{videos}}. No se puede deshacer.',
+    draftRace: 'Esto elimina la carrera y su lista de salida. No se puede deshacer.',
+    recordedRace: 'Esto elimina también su vídeo, sus llegadas y sus marcadores. No se puede deshacer.',
+  },
+  detail: {
+    addRace: 'Añadir carrera',
+    importStartList: 'Importar lista de salida',
+    exportCsv: 'Exportar resultados en CSV',
+    noResults: 'Graba primero una carrera.',
+    ranking: 'Clasificación general',
+    unnamedGroup: 'Series',
+    storage: '{{videos}} · {{size}} en este teléfono',
+    empty: {
+      title: 'Aún no hay carreras',
+      message: 'Añade la primera carrera o importa todas las series desde una lista de salida.',
+    },
+  },
+  race: {
+    open: 'Abrir carrera',
+    edit: 'Editar datos',
+    results: 'Resultados',
+    delete: 'Eliminar carrera',
+    laneCount_one: '{{count}} calle',
+    laneCount_other: '{{count}} calles',
+    progress_one: '{{markedCount}} de {{count}} calle marcada',
+    progress_other: '{{markedCount}} de {{count}} calles marcadas',
+    wonBy: 'victoria de {{names}} con {{time}}',
+  },
+};

@@ -1,0 +1,48 @@
+import { useEffect, useState } from 'react';
+
+import type { RaceRecord } from '@/logic/types';
+import { useServices } from '@/services/ServicesContext';
+import type { VideoFiles } from '@/services/videoFiles';
+
+/** The phone reads a file's size synchronously, so the event loop gets a turn after this many files. */
+const BATCH_SIZE = 50;
+
+/** A saved video never changes, so each file is read once for the lifetime of `sizesByUri`. */
+async function sumVideoSizes(
+  races: readonly RaceRecord[],
+  videoFiles: VideoFiles,
+  sizesByUri: Map<string, number>,
+): Promise<number> {
+  let totalBytes = 0;
+  for (const race of races) {
+    if (race.status === 'draft') continue;
+    let sizeBytes = sizesByUri.get(race.videoUri);
+    if (sizeBytes === undefined) {
+      sizeBytes = (await videoFiles.getSizeBytes(race.videoUri)) ?? 0;
+      sizesByUri.set(race.videoUri, sizeBytes);
+      if (sizesByUri.size % BATCH_SIZE === 0) await new Promise((resolve) => setTimeout(resolve, 0));
+    }
+    totalBytes += sizeBytes;
+  }
+  return totalBytes;
+}
+
+/** The total size of the races' videos. Undefined until it is known, and when a size cannot be read. */
+export function useVideoSizeBytes(races: readonly RaceRecord[]): number | undefined {
+  const { videoFiles } = useServices();
+  const [sizesByUri] = useState(() => new Map<string, number>());
+  const [totalBytes, setTotalBytes] = useState<number>();
+
+  useEffect(() => {
+    let isCurrent = true;
+    function publishTotal(sizeBytes: number | undefined) {
+      if (isCurrent) setTotalBytes(sizeBytes);
+    }
+    sumVideoSizes(races, videoFiles, sizesByUri).then(publishTotal, () => publishTotal(undefined));
+    return () => {
+      isCurrent = false;
+    };
+  }, [races, videoFiles, sizesByUri]);
+
+  return totalBytes;
+}
