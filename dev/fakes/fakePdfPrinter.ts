@@ -2,6 +2,13 @@ import type { PdfPrinter } from '@/services/pdfPrinter';
 
 import type { PreviewContext } from '../previewContext';
 
-export function createFakePdfPrinter(_context: PreviewContext): PdfPrinter {
-  return {};
+/** The "PDF" is the HTML itself, which the preview's share sheet shows and prints. `?fail=pdf` fails it. */
+export function createFakePdfPrinter({ parameters }: PreviewContext): PdfPrinter {
+  return {
+    async printPdf(html) {
+      if (parameters.failures.has('pdf')) throw new Error('Injected print failure');
+      return URL.createObjectURL(new Blob([html], { type: 'text/html' }));
+    },
+    deletePdf: async (fileUri) => URL.revokeObjectURL(fileUri),
+  };
 }

@@ -1,5 +1,22 @@
+import { File } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+
 import type { PdfPrinter } from '@/services/pdfPrinter';
 
 export function createDevicePdfPrinter(): PdfPrinter {
-  return {};
+  return {
+    async printPdf(html, { widthPt, heightPt, marginPt }) {
+      const { uri } = await printToFileAsync({
+        html,
+        width: widthPt,
+        height: heightPt,
+        // Only iOS reads `margins`; Android reads the document's `@page` rule.
+        margins: { top: marginPt, right: marginPt, bottom: marginPt, left: marginPt },
+        // Android's WebView would otherwise scale the text by the system font size.
+        textZoom: 100,
+      });
+      return uri;
+    },
+    deletePdf: async (fileUri) => new File(fileUri).delete(),
+  };
 }
