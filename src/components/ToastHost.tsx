@@ -66,6 +66,8 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surfaceRaised,
     borderWidth: 1,
     borderRadius: RADIUS.card,
+    // A toast lies over controls, and must not take the next tap from them.
+    pointerEvents: 'none',
     boxShadow: '0 6px 20px #00000055',
   },
   message: { flexShrink: 1 },

@@ -12,9 +12,10 @@ export function getRacePath(raceId: string, screen: RaceScreen): `/races/${strin
   return `/races/${raceId}/${screen}`;
 }
 
-/** A draft opens Race Setup; any other race opens Review. */
+/** A draft opens Race Setup, and any other race Review. An unsaved recording opens Camera, which saves it. */
 export function openRace(race: RaceRecord): void {
-  router.navigate(getRacePath(race.id, race.status === 'draft' ? 'setup' : 'review'));
+  const screen = race.status === 'draft' ? 'setup' : 'review';
+  router.navigate(getRacePath(race.id, race.pendingRecording ? 'camera' : screen));
 }
 
 /** A screen that was opened by a link has no history, so it is replaced by its parent. */

@@ -15,6 +15,8 @@ export function createDefaultSettings(preferredLanguageCodes: readonly string[])
     language: selectLanguage(preferredLanguageCodes),
     precision: 'hundredth',
     appearance: 'dark',
+    isAudioEnabled: true,
     isCameraTipDismissed: false,
+    isMicrophoneNoticeDismissed: false,
   };
 }

@@ -20,7 +20,9 @@ export interface Settings {
   language: Language;
   precision: Precision;
   appearance: Appearance;
+  isAudioEnabled: boolean;
   isCameraTipDismissed: boolean;
+  isMicrophoneNoticeDismissed: boolean;
 }
 
 export interface ProjectDetails {
@@ -92,6 +94,8 @@ export interface ReviewSession {
 export interface PendingRecording {
   videoUri: string;
   finishLine: FinishLine;
+  /** The camera's zoom factor, at which alone the line is right. Absent means 1. */
+  zoom?: number;
   /** The recorder's duration when Start was tapped. */
   startOffsetMs?: number;
 }
@@ -131,6 +135,8 @@ export interface RecordedRace extends RaceBase {
   fps: number;
   timescale: number;
   finishLine: FinishLine;
+  /** The camera's zoom factor. Absent means 1. */
+  zoom?: number;
   startMethod: StartMethod;
   startFrameIndex: number;
   startTimeTicks: number;

@@ -24,6 +24,7 @@ const schemaVersion = z.literal(SCHEMA_VERSION);
 const lane = createIntegerSchema(LANE_RANGE);
 const lineWidth = createIntegerSchema(LINE_WIDTH_RANGE);
 const rate = z.number().check(z.positive());
+const zoom = z.optional(z.number());
 const framePosition = { frameIndex: z.number(), timeTicks: z.number(), timeMs: z.number() };
 const finishLine = z.object({
   x1: z.number(),
@@ -39,7 +40,9 @@ const settings = z.object({
   language: z.enum(LANGUAGES),
   precision: z.enum(PRECISIONS),
   appearance: z.enum(APPEARANCES),
+  isAudioEnabled: z.boolean(),
   isCameraTipDismissed: z.boolean(),
+  isMicrophoneNoticeDismissed: z.boolean(),
 });
 
 const project = z.object({
@@ -61,7 +64,7 @@ const raceBase = {
   athletes: z.array(z.object({ lane, name: z.string(), status: z.optional(z.enum(LANE_STATUSES)) })),
   createdAt: z.number(),
   pendingRecording: z.optional(
-    z.object({ videoUri: z.string(), finishLine, startOffsetMs: z.optional(z.number()) }),
+    z.object({ videoUri: z.string(), finishLine, zoom, startOffsetMs: z.optional(z.number()) }),
   ),
   obsoleteVideoUris: z.optional(z.array(z.string())),
   deletedAt: z.optional(z.number()),
@@ -80,6 +83,7 @@ const recordedRace = z.object({
   fps: rate,
   timescale: rate,
   finishLine,
+  zoom,
   startMethod: z.enum(START_METHODS),
   startFrameIndex: z.number(),
   startTimeTicks: z.number(),

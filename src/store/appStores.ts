@@ -1,3 +1,4 @@
+import type { PendingRecording } from '@/logic/types';
 import type { Services } from '@/services/services';
 import { createRepository } from '@/storage/repository';
 import { createSerialQueue } from '@/storage/serialQueue';
@@ -12,6 +13,8 @@ export interface AppStores {
   library: LibraryStore;
   settings: SettingsStore;
   loadFrameTable: LoadFrameTable;
+  /** By race id: recordings whose save failed while not even `pendingRecording` could be written. */
+  unsavedRecordings: Map<string, PendingRecording>;
 }
 
 export function createAppStores(
@@ -28,5 +31,6 @@ export function createAppStores(
     library: createLibraryStore(dependencies),
     settings: createSettingsStore(dependencies),
     loadFrameTable: createFrameTableCache(services.videoFiles),
+    unsavedRecordings: new Map(),
   };
 }

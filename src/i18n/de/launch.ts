@@ -22,6 +22,11 @@ export const launch: Messages['launch'] = {
     message:
       'Die App wurde während der Aufnahme von {{eventName}} beendet, bevor das Video gespeichert war. Das Rennen ist unverändert.',
   },
+  unsaved: {
+    title: 'Aufnahme noch nicht gespeichert',
+    message:
+      'Das Video von {{eventName}} ist noch auf diesem Telefon, konnte aber nicht gespeichert werden. Öffne das Rennen, um es erneut zu versuchen.',
+  },
   openRace: 'Rennen öffnen',
   notFound: {
     title: 'Hier ist nichts',

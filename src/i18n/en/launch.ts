@@ -18,6 +18,11 @@ export const launch = {
     message:
       'The app closed while recording {{eventName}}, before the video could be saved. The race is as it was before.',
   },
+  unsaved: {
+    title: 'Recording not saved yet',
+    message:
+      'The video of {{eventName}} is still on this phone, but could not be saved. Open the race to try again.',
+  },
   openRace: 'Open race',
   notFound: {
     title: 'Nothing here',

@@ -21,6 +21,11 @@ export const launch: Messages['launch'] = {
     message:
       'La app se cerró mientras grababa {{eventName}}, antes de poder guardar el vídeo. La carrera sigue como estaba.',
   },
+  unsaved: {
+    title: 'Grabación aún sin guardar',
+    message:
+      'El vídeo de {{eventName}} sigue en este teléfono, pero no se pudo guardar. Abre la carrera para reintentarlo.',
+  },
   openRace: 'Abrir carrera',
   notFound: {
     title: 'Aquí no hay nada',
