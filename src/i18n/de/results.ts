@@ -65,9 +65,10 @@ export const results: Messages['results'] = {
   },
   progress: {
     frameImages: 'Zielbild {{imageNumber}} von {{imageCount}}',
+    preparingPdf: 'Video wird geöffnet',
     printing: 'PDF wird erstellt',
     savingVideo: 'Video wird gesichert',
-    sharingVideo: 'Video wird vorbereitet',
+    sharingVideo: 'Video wird geteilt',
   },
   share: {
     pdf: 'PDF-Bericht',

@@ -62,9 +62,10 @@ export const results = {
   },
   progress: {
     frameImages: 'Finish frame {{imageNumber}} of {{imageCount}}',
+    preparingPdf: 'Opening the video',
     printing: 'Creating the PDF',
     savingVideo: 'Saving the video',
-    sharingVideo: 'Preparing the video',
+    sharingVideo: 'Sharing the video',
   },
   share: {
     pdf: 'PDF report',

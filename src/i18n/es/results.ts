@@ -64,9 +64,10 @@ export const results: Messages['results'] = {
   },
   progress: {
     frameImages: 'Fotograma {{imageNumber}} de {{imageCount}}',
+    preparingPdf: 'Abriendo el vídeo',
     printing: 'Creando el PDF',
     savingVideo: 'Guardando el vídeo',
-    sharingVideo: 'Preparando el vídeo',
+    sharingVideo: 'Compartiendo el vídeo',
   },
   share: {
     pdf: 'Informe en PDF',
