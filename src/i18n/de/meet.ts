@@ -1,3 +1,101 @@
 import type { Messages } from '../en/messages';
 
-export const meet: Messages['meet'] = {};
+export const meet: Messages['meet'] = {
+  import: {
+    title: 'Startliste importieren',
+    introduction: 'Eine Zeile pro Person, mit Disziplin, Bahn und Name. Die Spalte Lauf ist optional.',
+    columnOrder: 'Mit einer Kopfzeile ist die Reihenfolge der Spalten beliebig.',
+    columns: { event: 'Disziplin', heat: 'Lauf', lane: 'Bahn', name: 'Name' },
+    chooseFile: 'Datei auswählen',
+    fileTypes: 'CSV oder TSV, bis 5.000 Zeilen',
+    pasteLabel: 'Oder aus einer Tabelle einfügen',
+    pastePlaceholder: 'Kopiere die Zellen und füge sie hier ein',
+    pastedList: 'Eingefügte Liste',
+    showPreview: 'Vorschau',
+    fileUnreadable: 'Die Datei ließ sich nicht öffnen. Wähle sie erneut aus oder füge die Liste ein.',
+    previewTitle: 'Liste prüfen',
+    totals: { races: 'Rennen', athletes: 'Gemeldet', errors: 'Fehler' },
+    errorsHeading: 'Ausgelassene Zeilen',
+    errorsAdvice: 'Korrigiere sie und importiere die Liste erneut. Kein Rennen wird doppelt angelegt.',
+    racesHeading: 'Rennen',
+    ignored: 'Nicht verwendete Titel und Spalten: {{texts}}',
+    row: 'Zeile {{rowNumber}}',
+    emptyLane: 'Leer',
+    previously: 'Vorher: {{name}}',
+    action: { create: 'Neu', update: 'Geändert', skipUnchanged: 'Übersprungen', skipRecorded: 'Übersprungen' },
+    skipReason: {
+      skipUnchanged: 'Schon mit denselben Namen in diesem Projekt.',
+      skipRecorded: 'Schon aufgenommen, bleibt also unverändert.',
+    },
+    changeList: 'Liste ändern',
+    confirm_one: '{{count}} Rennen importieren',
+    confirm_other: '{{count}} Rennen importieren',
+    nothingToImport: 'Es gibt nichts Neues zu importieren.',
+    imported_one: '{{count}} Rennen importiert',
+    imported_other: '{{count}} Rennen importiert',
+    partlySaved:
+      'Nur {{savedCount}} von {{totalCount}} Rennen wurden gespeichert. Prüfe den freien Speicher und importiere dann den Rest.',
+  },
+  listError: {
+    tooLarge: 'Diese Liste ist größer als 1 MB. Teile sie auf und importiere die Teile einzeln.',
+    tooManyRows: 'Diese Liste hat mehr als 5.000 Zeilen. Teile sie auf und importiere die Teile einzeln.',
+    notUtf8:
+      'Das ist kein UTF-8-Text, Namen würden also verfälscht. Speichere die Tabelle als „CSV UTF-8“ oder kopiere die Zellen und füge sie ein.',
+    empty: 'Diese Liste hat keine Einträge. Lege pro Person eine Zeile mit Disziplin, Bahn und Name an.',
+    unbalancedQuote:
+      'Zeile {{rowNumber}} enthält ein einzelnes Anführungszeichen ("). Entferne es und versuche es erneut.',
+    headerNeeded:
+      'Es ist unklar, welche Spalte was enthält. Füge oben eine Zeile mit Disziplin, Bahn und Name ein.',
+    eventColumnMissing: 'In der Kopfzeile (Zeile {{rowNumber}}) fehlt die Spalte „Disziplin“. Ergänze sie.',
+    laneColumnMissing: 'In der Kopfzeile (Zeile {{rowNumber}}) fehlt die Spalte „Bahn“. Ergänze sie.',
+    nameColumnMissing: 'In der Kopfzeile (Zeile {{rowNumber}}) fehlt die Spalte „Name“. Ergänze sie.',
+    duplicateColumn:
+      'Die Kopfzeile (Zeile {{rowNumber}}) hat zwei Spalten „{{value}}“. Benenne eine um oder entferne sie.',
+  },
+  rowError: {
+    aboveHeader: 'Dieser Eintrag steht über der Kopfzeile. Verschiebe die Kopfzeile nach oben.',
+    extraCells:
+      'Diese Zeile hat mehr Zellen, als die Liste Spalten hat. Setze Namen mit Komma in Anführungszeichen.',
+    eventMissing: 'Die Disziplin fehlt.',
+    eventTooLong: 'Der Name der Disziplin ist länger als {{maxLength}} Zeichen.',
+    heatConflict: 'In der Spalte Lauf steht „{{value}}“, aber die Disziplin nennt einen anderen Lauf.',
+    laneMissing: 'Die Bahn fehlt.',
+    laneNotNumber: 'Bahn „{{value}}“ ist keine Zahl. Verwende 1 bis {{maxLane}}.',
+    laneOutOfRange: 'Es gibt keine Bahn {{value}}. Verwende 1 bis {{maxLane}}.',
+    laneTaken: 'Bahn {{value}} ist schon durch Zeile {{otherRowNumber}} belegt.',
+    nameTooLong: 'Der Name ist länger als {{maxLength}} Zeichen.',
+  },
+  ranking: {
+    title: 'Gesamtwertung',
+    totals: { finishers: 'Im Ziel', heats: 'Läufe', reviewed: 'Geprüft' },
+    notReviewed: 'Ungeprüft',
+    provisional: 'Vorläufig: Die Zeiten der gekennzeichneten Läufe sind noch nicht geprüft.',
+    tappedStart:
+      'Manche Starts wurden von Hand getippt. Knappe Zeiten aus verschiedenen Läufen sind daher nur ungefähr.',
+    unrankedHeading: 'Nicht gewertet',
+    reason: {
+      notRecorded: 'Noch nicht aufgenommen.',
+      startNotSet: 'Ohne Start sind die Zeiten nicht vergleichbar. Setze den Start in der Auswertung.',
+      noFinishers: 'Kein Zieleinlauf ist markiert.',
+    },
+    emptyTitle: 'Noch keine Zeiten',
+    emptyMessage: 'Setze den Start und markiere den Zieleinlauf eines Laufs, dann erscheinen die Zeiten hier.',
+  },
+  csv: {
+    fileName: '{{projectName}} Ergebnisse',
+    event: 'Disziplin',
+    race: 'Rennen',
+    rank: 'Platz',
+    lane: 'Bahn',
+    athlete: 'Name',
+    seconds: 'Zeit (s)',
+    frameTime: 'Zeit (s + Bilder)',
+    overallRank: 'Gesamtplatz',
+    fps: 'Bildrate (fps)',
+    start: 'Start',
+    status: 'Status',
+    startMethod: { notSet: 'Nicht gesetzt', tapped: 'Getippt (ungefähr)', frame: 'Auf ein Bild gesetzt' },
+    nothingToExport: 'Es gibt noch keine Ergebnisse. Nimm zuerst ein Rennen auf.',
+    failed: 'Die CSV-Datei ließ sich nicht teilen. Prüfe den freien Speicher und versuche es erneut.',
+  },
+};

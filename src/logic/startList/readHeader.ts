@@ -1,0 +1,63 @@
+import { parseLaneCell } from './cellValues';
+import { HEADER_WORDS, HEAT_WORDS, normalizeHeader } from './headerWords';
+import type { ColumnLayout, StartListRejection, TableRow } from './types';
+
+const ALL_HEADER_WORDS = new Set(Object.values(HEADER_WORDS).flat());
+
+export interface Header {
+  ok: true;
+  layout: ColumnLayout;
+  unusedHeaders: string[];
+}
+
+function findColumnIndex(
+  headers: readonly string[],
+  words: readonly string[],
+  excludedIndex?: number,
+): number | undefined {
+  return words.map((word) => headers.indexOf(word)).find((index) => index >= 0 && index !== excludedIndex);
+}
+
+/** "Name" is the last name beside "Vorname", and "Nombre" is the first name beside "Apellidos". */
+function findNameIndexes(headers: readonly string[]): number[] {
+  const firstNameIndex = findColumnIndex(headers, HEADER_WORDS.firstName);
+  const lastNameIndex = findColumnIndex(headers, HEADER_WORDS.lastName);
+  if (firstNameIndex !== undefined && lastNameIndex !== undefined) return [firstNameIndex, lastNameIndex];
+
+  const nameIndexes = [firstNameIndex, findColumnIndex(headers, HEADER_WORDS.name), lastNameIndex].filter(
+    (index) => index !== undefined,
+  );
+  const teamIndex = findColumnIndex(headers, HEADER_WORDS.team);
+  return nameIndexes.length === 0 && teamIndex !== undefined ? [teamIndex] : nameIndexes;
+}
+
+/** True for a row that names two known columns and holds no lane. It may still lack a required column. */
+export function isHeaderRow({ cells }: TableRow): boolean {
+  if (cells.some((cell) => parseLaneCell(cell) !== undefined)) return false;
+  return cells.filter((cell) => ALL_HEADER_WORDS.has(normalizeHeader(cell))).length >= 2;
+}
+
+/** A heat column's own header, such as "Lauf", replaces `defaultHeatWord`. */
+export function readHeader({ rowNumber, cells }: TableRow, defaultHeatWord: string): Header | StartListRejection {
+  const headers = cells.map(normalizeHeader);
+  const eventIndex = findColumnIndex(headers, HEADER_WORDS.event);
+  const heatIndex = findColumnIndex(headers, HEADER_WORDS.heat, eventIndex);
+  const laneIndex = findColumnIndex(headers, HEADER_WORDS.lane);
+  const nameIndexes = findNameIndexes(headers);
+
+  if (laneIndex === undefined) return { ok: false, error: 'laneColumnMissing', rowNumber };
+  if (nameIndexes.length === 0) return { ok: false, error: 'nameColumnMissing', rowNumber };
+  if (eventIndex === undefined && heatIndex === undefined)
+    return { ok: false, error: 'eventColumnMissing', rowNumber };
+
+  const usedIndexes = [eventIndex, heatIndex, laneIndex, ...nameIndexes];
+  const unusedHeaders = cells.filter((cell, index) => cell !== '' && !usedIndexes.includes(index));
+  const usedHeaders = cells.filter((_, index) => usedIndexes.includes(index)).map((cell) => cell.toLowerCase());
+  const duplicate = unusedHeaders.find((cell) => usedHeaders.includes(cell.toLowerCase()));
+  if (duplicate) return { ok: false, error: 'duplicateColumn', rowNumber, value: duplicate };
+
+  const heatHeader = heatIndex === undefined ? undefined : headers[heatIndex];
+  const heatWord = HEAT_WORDS.find((word) => word.toLowerCase() === heatHeader) ?? defaultHeatWord;
+  const layout = { eventIndex, heatIndex, laneIndex, nameIndexes, columnCount: cells.length, heatWord };
+  return { ok: true, layout, unusedHeaders };
+}
