@@ -1,8 +1,7 @@
-import { readFile, stat } from 'node:fs/promises';
-
 import { createI18n } from '@/i18n/createI18n';
 import { formatRowProblem, formatStartListRejection } from '@/i18n/formatStartListError';
 import { readStartListFile } from '@/logic/startList/parseStartList';
+import { readFile, stat } from 'node:fs/promises';
 
 import { runFileCommand } from './runFileCommand';
 
@@ -13,7 +12,8 @@ runFileCommand('inspect:start-list', async (filePath) => {
   if (!result.ok) return { races: [], errors: [formatStartListRejection(result, t)] };
 
   const errors = result.rowErrors.map(
-    (rowError) => `${t('meet.import.row', { rowNumber: rowError.rowNumber })}: ${formatRowProblem(rowError, t)}`,
+    (rowError) =>
+      `${t('meet.import.row', { rowNumber: rowError.rowNumber })}: ${formatRowProblem(rowError, t)}`,
   );
   return { races: result.races, errors };
 });

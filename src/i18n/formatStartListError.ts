@@ -7,10 +7,15 @@ const MAX_QUOTED_LENGTH = 30;
 
 function truncateValue(value = ''): string {
   const codePoints = Array.from(value);
-  return codePoints.length > MAX_QUOTED_LENGTH ? `${codePoints.slice(0, MAX_QUOTED_LENGTH).join('')}…` : value;
+  return codePoints.length > MAX_QUOTED_LENGTH
+    ? `${codePoints.slice(0, MAX_QUOTED_LENGTH).join('')}…`
+    : value;
 }
 
-export function formatStartListRejection({ error, rowNumber, value }: StartListRejection, t: TFunction): string {
+export function formatStartListRejection(
+  { error, rowNumber, value }: StartListRejection,
+  t: TFunction,
+): string {
   return t(`meet.listError.${error}`, { rowNumber, value: truncateValue(value) });
 }
 

@@ -44,9 +44,16 @@ function buildHeaderRow({ precision, t }: CsvOptions): string[] {
   return columns.map((column) => t(`meet.csv.${column}`));
 }
 
-function buildGroupRows(group: EventGroup, decimalSeparator: string, { precision, t }: CsvOptions): string[][] {
+function buildGroupRows(
+  group: EventGroup,
+  decimalSeparator: string,
+  { precision, t }: CsvOptions,
+): string[][] {
   const overallRankByLane = new Map(
-    computeOverallRanking(group.races, precision).rows.map(({ race, lane, rank }) => [`${race.id}:${lane}`, rank]),
+    computeOverallRanking(group.races, precision).rows.map(({ race, lane, rank }) => [
+      `${race.id}:${lane}`,
+      rank,
+    ]),
   );
   const recordedRaces = group.races.filter((race) => race.status !== 'draft');
   return recordedRaces.flatMap((race) =>

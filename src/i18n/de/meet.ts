@@ -22,12 +22,17 @@ export const meet: Messages['meet'] = {
     row: 'Zeile {{rowNumber}}',
     emptyLane: 'Leer',
     previously: 'Vorher: {{name}}',
-    action: { create: 'Neu', update: 'Geändert', skipUnchanged: 'Übersprungen', skipRecorded: 'Übersprungen' },
+    action: {
+      create: 'Neu',
+      update: 'Geändert',
+      skipUnchanged: 'Übersprungen',
+      skipRecorded: 'Übersprungen',
+    },
     skipReason: {
       skipUnchanged: 'Schon mit denselben Namen in diesem Projekt.',
       skipRecorded: 'Schon aufgenommen, bleibt also unverändert.',
     },
-    changeList: 'Liste ändern',
+    changeList: 'Andere Liste wählen',
     confirm_one: '{{count}} Rennen importieren',
     confirm_other: '{{count}} Rennen importieren',
     nothingToImport: 'Es gibt nichts Neues zu importieren.',
@@ -59,6 +64,7 @@ export const meet: Messages['meet'] = {
     eventMissing: 'Die Disziplin fehlt.',
     eventTooLong: 'Der Name der Disziplin ist länger als {{maxLength}} Zeichen.',
     heatConflict: 'In der Spalte Lauf steht „{{value}}“, aber die Disziplin nennt einen anderen Lauf.',
+    heatNotNumber: 'Lauf „{{value}}“ ist keine Zahl und keine Runde wie „Finale“.',
     laneMissing: 'Die Bahn fehlt.',
     laneNotNumber: 'Bahn „{{value}}“ ist keine Zahl. Verwende 1 bis {{maxLane}}.',
     laneOutOfRange: 'Es gibt keine Bahn {{value}}. Verwende 1 bis {{maxLane}}.',
@@ -72,6 +78,9 @@ export const meet: Messages['meet'] = {
     provisional: 'Vorläufig: Die Zeiten der gekennzeichneten Läufe sind noch nicht geprüft.',
     tappedStart:
       'Manche Starts wurden von Hand getippt. Knappe Zeiten aus verschiedenen Läufen sind daher nur ungefähr.',
+    heatsMissing_one: '{{count}} aufgenommener Lauf ist nicht gewertet, siehe Listenende.',
+    heatsMissing_other: '{{count}} aufgenommene Läufe sind nicht gewertet, siehe Listenende.',
+    openFinishHint: 'Öffnet diesen Zieleinlauf in der Auswertung',
     unrankedHeading: 'Nicht gewertet',
     reason: {
       notRecorded: 'Noch nicht aufgenommen.',
@@ -79,10 +88,11 @@ export const meet: Messages['meet'] = {
       noFinishers: 'Kein Zieleinlauf ist markiert.',
     },
     emptyTitle: 'Noch keine Zeiten',
-    emptyMessage: 'Setze den Start und markiere den Zieleinlauf eines Laufs, dann erscheinen die Zeiten hier.',
+    emptyMessage:
+      'Setze den Start und markiere den Zieleinlauf eines Laufs, dann erscheinen die Zeiten hier.',
   },
   csv: {
-    fileName: '{{projectName}} Ergebnisse',
+    fileName: 'Ergebnisse',
     event: 'Disziplin',
     race: 'Rennen',
     rank: 'Platz',

@@ -25,7 +25,7 @@ export const meet = {
       skipUnchanged: 'Already in this project, with the same names.',
       skipRecorded: 'Already recorded, so it stays as it is.',
     },
-    changeList: 'Change list',
+    changeList: 'Choose another list',
     confirm_one: 'Import {{count}} race',
     confirm_other: 'Import {{count}} races',
     nothingToImport: 'There is nothing new to import.',
@@ -46,14 +46,17 @@ export const meet = {
     eventColumnMissing: 'The header in row {{rowNumber}} has no event column. Add one named “Event”.',
     laneColumnMissing: 'The header in row {{rowNumber}} has no lane column. Add one named “Lane”.',
     nameColumnMissing: 'The header in row {{rowNumber}} has no name column. Add one named “Name”.',
-    duplicateColumn: 'The header in row {{rowNumber}} has two columns named “{{value}}”. Rename or remove one.',
+    duplicateColumn:
+      'The header in row {{rowNumber}} has two columns named “{{value}}”. Rename or remove one.',
   },
   rowError: {
     aboveHeader: 'This athlete is above the header. Move the header to the top.',
-    extraCells: 'This row has more cells than the list has columns. Put a name with a comma in quotation marks.',
+    extraCells:
+      'This row has more cells than the list has columns. Put a name with a comma in quotation marks.',
     eventMissing: 'The event is missing.',
     eventTooLong: 'The event name is longer than {{maxLength}} characters.',
     heatConflict: 'The heat column says “{{value}}”, but the event names another heat.',
+    heatNotNumber: 'Heat “{{value}}” is not a number or a round, such as “Final”.',
     laneMissing: 'The lane is missing.',
     laneNotNumber: 'Lane “{{value}}” is not a number. Use 1 to {{maxLane}}.',
     laneOutOfRange: 'There is no lane {{value}}. Use 1 to {{maxLane}}.',
@@ -66,6 +69,9 @@ export const meet = {
     notReviewed: 'Not reviewed',
     provisional: 'Provisional: the times from flagged heats have not been reviewed.',
     tappedStart: 'Some starts were tapped by hand, so close times from different heats are approximate.',
+    heatsMissing_one: '{{count}} recorded heat is not ranked; see the end of the list.',
+    heatsMissing_other: '{{count}} recorded heats are not ranked; see the end of the list.',
+    openFinishHint: 'Opens this finish in Review',
     unrankedHeading: 'Not ranked',
     reason: {
       notRecorded: 'Not recorded yet.',
@@ -76,7 +82,7 @@ export const meet = {
     emptyMessage: 'Set the start and mark the finishers of a heat, and they appear here.',
   },
   csv: {
-    fileName: '{{projectName}} results',
+    fileName: 'Results',
     event: 'Event',
     race: 'Race',
     rank: 'Place',

@@ -27,7 +27,7 @@ export const meet: Messages['meet'] = {
       skipUnchanged: 'Ya está en este proyecto, con los mismos nombres.',
       skipRecorded: 'Ya está grabada, así que no cambia.',
     },
-    changeList: 'Cambiar lista',
+    changeList: 'Elegir otra lista',
     confirm_one: 'Importar {{count}} carrera',
     confirm_other: 'Importar {{count}} carreras',
     nothingToImport: 'No hay nada nuevo que importar.',
@@ -57,6 +57,7 @@ export const meet: Messages['meet'] = {
     eventMissing: 'Falta la prueba.',
     eventTooLong: 'El nombre de la prueba tiene más de {{maxLength}} caracteres.',
     heatConflict: 'La columna de serie dice «{{value}}», pero la prueba indica otra serie.',
+    heatNotNumber: 'La serie «{{value}}» no es un número ni una ronda, como «Final».',
     laneMissing: 'Falta la calle.',
     laneNotNumber: 'La calle «{{value}}» no es un número. Usa de 1 a {{maxLane}}.',
     laneOutOfRange: 'No existe la calle {{value}}. Usa de 1 a {{maxLane}}.',
@@ -70,6 +71,9 @@ export const meet: Messages['meet'] = {
     provisional: 'Provisional: los tiempos de las series señaladas no se han revisado.',
     tappedStart:
       'Algunas salidas se marcaron a mano, así que los tiempos ajustados entre series son aproximados.',
+    heatsMissing_one: '{{count}} serie grabada no se ha clasificado; mira el final de la lista.',
+    heatsMissing_other: '{{count}} series grabadas no se han clasificado; mira el final de la lista.',
+    openFinishHint: 'Abre esta llegada en la revisión',
     unrankedHeading: 'Sin clasificar',
     reason: {
       notRecorded: 'Aún no se ha grabado.',
@@ -80,7 +84,7 @@ export const meet: Messages['meet'] = {
     emptyMessage: 'Fija la salida y marca las llegadas de una serie, y aparecerán aquí.',
   },
   csv: {
-    fileName: '{{projectName}} resultados',
+    fileName: 'Resultados',
     event: 'Prueba',
     race: 'Carrera',
     rank: 'Puesto',

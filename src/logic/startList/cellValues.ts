@@ -2,18 +2,22 @@ import { MAX_NAME_LENGTH } from '../constants';
 import { parseEventName } from '../eventGroups';
 import { validateText } from '../textValidation';
 
-import { HEADER_WORDS } from './headerWords';
+import { HEAT_PREFIXES, LANE_PREFIXES } from './headerWords';
 import type { RowProblem } from './types';
 
 /** A spreadsheet may add a text prefix or a zero fraction: `'3`, `3.0`, `3,00`. */
 const WHOLE_NUMBER = String.raw`'?#? ?([+-]?\d{1,9})(?:[.,]0*)?`;
-const LANE_CELL = new RegExp(`^(?:(?:${HEADER_WORDS.lane.join('|')}|l)[.:]? ?)?${WHOLE_NUMBER}$`, 'i');
-const HEAT_WORD = `(?:${HEADER_WORDS.heat.join('|')}|h)`;
+const LANE_CELL = new RegExp(`^(?:(?:${LANE_PREFIXES.join('|')}|l)[.:]? ?)?${WHOLE_NUMBER}$`, 'i');
+const HEAT_WORD = `(?:${HEAT_PREFIXES.join('|')}|h)`;
 /** `2`, `Heat 2`, `2. Lauf`, `2 of 3`. */
 const HEAT_CELL = new RegExp(
   String.raw`^(?:${HEAT_WORD}[.:]? ?)?${WHOLE_NUMBER}(?: ?${HEAT_WORD}| ?(?:/|of|de|von) ?\d+)?$`,
   'i',
 );
+/** A round or a lettered heat: `Final`, `Semi 2`, `Endlauf`, `B`, `Heat B`. */
+const ROUND_CELL = new RegExp(`final|semi|prelim|round|ronda|runde|lauf|^(?:${HEAT_WORD} )?[a-z]$`, 'i');
+/** Marks an event that is run without heats. */
+const NO_HEAT_CELL = /^[-–—]?$/;
 
 function matchNumber(cell: string, pattern: RegExp): number | undefined {
   const match = pattern.exec(cell.normalize('NFKC'));
@@ -34,11 +38,16 @@ export function isTooLong(name: string): boolean {
   return validateText(name, { maxLength: MAX_NAME_LENGTH }) === 'tooLong';
 }
 
-/** "100m" and "2" give "100m Heat 2". A heat that is no number, such as "Final", is appended as it is. */
+/** "100m" and "2" give "100m Heat 2". A round, such as "Final", is appended as it is. */
 export function composeEventName(event: string, heat: string, heatWord: string): string | RowProblem {
   if (isTooLong(event)) return { error: 'eventTooLong' };
+  if (NO_HEAT_CELL.test(heat)) return event || { error: 'eventMissing' };
 
   const heatNumber = parseHeatCell(heat);
+  // Without an event column, the heat column holds whole names such as "100m Heat 2".
+  if (heatNumber === undefined && event !== '' && !ROUND_CELL.test(heat))
+    return { error: 'heatNotNumber', value: heat };
+
   const heatNumberInEvent = parseEventName(event).heatNumber;
   if (heatNumber !== undefined && heatNumberInEvent !== undefined)
     return heatNumber === heatNumberInEvent ? event : { error: 'heatConflict', value: heat };

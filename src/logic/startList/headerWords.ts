@@ -1,7 +1,24 @@
 const RACE_WORDS = ['race', 'carrera', 'rennen'];
 
-/** Words that name a heat, as they are written in an event name. `parseEventName` knows each of them. */
-export const HEAT_WORDS = ['Heat', 'Serie', 'Manga', 'Eliminatoria', 'Lauf', 'Vorlauf', 'Zeitlauf'];
+/** The words for a heat that `parseEventName` knows, as written in an event name. Longer words precede their suffixes. */
+export const HEAT_WORDS = ['Heat', 'Serie', 'Manga', 'Eliminatoria', 'Vorlauf', 'Zeitlauf', 'Lauf'];
+
+/** Words that may precede the number in a lane cell or a heat cell. */
+export const LANE_PREFIXES = ['lane', 'ln', 'calle', 'carril', 'andarivel', 'bahn', 'startbahn'];
+export const HEAT_PREFIXES = [
+  ...HEAT_WORDS.map((word) => word.toLowerCase()),
+  'ht',
+  'durchgang',
+  ...RACE_WORDS,
+];
+
+/** "lane" gives "laneno", "lanenumber", "nodelane" and so on. */
+function createNumberHeaders(words: readonly string[]): string[] {
+  return words.flatMap((word) => [
+    ...['no', 'nr', 'num', 'number', 'nummer'].map((suffix) => word + suffix),
+    ...['n', 'no', 'node', 'num', 'numerode'].map((prefix) => prefix + word),
+  ]);
+}
 
 /**
  * Headers in English, Spanish and German, as `normalizeHeader` returns them. An earlier word has priority.
@@ -14,9 +31,10 @@ export const HEADER_WORDS = {
     ...['disziplin', 'wettkampf', 'wettbewerb', 'bewerb', 'racename'],
     ...RACE_WORDS,
     ...['distance', 'distancia', 'strecke', 'veranstaltung'],
+    ...createNumberHeaders(['event', 'prueba', 'wettkampf']),
   ],
-  heat: [...HEAT_WORDS.map((word) => word.toLowerCase()), 'heats', 'ht', 'durchgang', ...RACE_WORDS],
-  lane: ['lane', 'lanes', 'ln', 'calle', 'carril', 'andarivel', 'bahn', 'startbahn'],
+  heat: [...HEAT_PREFIXES, 'heats', ...createNumberHeaders(HEAT_PREFIXES)],
+  lane: [...LANE_PREFIXES, 'lanes', ...createNumberHeaders(LANE_PREFIXES)],
   firstName: ['firstname', 'first', 'givenname', 'forename', 'nombredepila', 'vorname'],
   lastName: [
     ...['lastname', 'last', 'surname', 'familyname'],
@@ -35,16 +53,11 @@ export const HEADER_WORDS = {
   team: ['team', 'teamname', 'equipo', 'mannschaft', 'staffel'],
 };
 
-const NUMBER_AFFIX = /^(?:n[o°]?|num|numero) (?:de )?| ?(?:number|nummer)$| (?:no|nr|num)$/;
-
-/** Drops case, accents, punctuation and a word for "number": "Lane No." gives "lane". */
+/** Drops case, accents, spaces and punctuation: "Lane No." and "lane #" both give "laneno". */
 export function normalizeHeader(cell: string): string {
   return cell
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[\u0300-\u036f.]/g, '')
-    .replace(/[^a-z0-9]+/g, ' ')
-    .trim()
-    .replace(NUMBER_AFFIX, '')
-    .replace(/ /g, '');
+    .replace(/#/g, 'no')
+    .replace(/[^a-z0-9]/g, '');
 }

@@ -58,7 +58,8 @@ export function inferLayout(rows: readonly TableRow[], heatWord: string): Column
   if (!furtherColumns.every(isStray)) return undefined;
 
   const candidates: { lane: Column; name: Column; heat?: Column }[] = [];
-  if (fourth) candidates.push({ heat: second, lane: third, name: fourth }, { lane: second, name: third, heat: fourth });
+  if (fourth)
+    candidates.push({ heat: second, lane: third, name: fourth }, { lane: second, name: third, heat: fourth });
   if (!fourth || (isStray(fourth) && rows.length > 1)) candidates.push({ lane: second, name: third });
 
   const match = candidates.find(

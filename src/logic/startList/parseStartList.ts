@@ -12,10 +12,15 @@ export interface StartListFile {
 }
 
 const TOO_LARGE: StartListRejection = { ok: false, error: 'tooLarge' };
+const TOO_MANY_ROWS: StartListRejection = { ok: false, error: 'tooManyRows' };
+const EMPTY: StartListRejection = { ok: false, error: 'empty' };
 const NOT_UTF8: StartListRejection = { ok: false, error: 'notUtf8' };
 
 /** The first row for a lane keeps it. Races are in the order of their first row. */
-function groupEntries(entries: readonly (Entry | RowError)[]): { races: StartListRace[]; rowErrors: RowError[] } {
+function groupEntries(entries: readonly (Entry | RowError)[]): {
+  races: StartListRace[];
+  rowErrors: RowError[];
+} {
   const heatsByKey = new Map<string, { eventName: string; entries: Entry[] }>();
   const rowErrors: RowError[] = [];
 
@@ -35,7 +40,9 @@ function groupEntries(entries: readonly (Entry | RowError)[]): { races: StartLis
 
   const races = [...heatsByKey.values()].map((heat) => ({
     eventName: heat.eventName,
-    athletes: heat.entries.map(({ lane, name }) => ({ lane, name })).sort((first, second) => first.lane - second.lane),
+    athletes: heat.entries
+      .map(({ lane, name }) => ({ lane, name }))
+      .sort((first, second) => first.lane - second.lane),
   }));
   return { races, rowErrors };
 }
@@ -49,14 +56,16 @@ export function parseStartList(text: string, heatWord: string): StartListResult 
 
   const table = readTable(text);
   if (!table.ok) return table;
-  if (table.rows.length === 0) return { ok: false, error: 'empty' };
+  if (table.rows.length === 0) return EMPTY;
+  // A list has at most one header for each entry, so this one is refused before its cells are interpreted.
+  if (table.rows.length > 2 * MAX_START_LIST_ROWS) return TOO_MANY_ROWS;
 
   const sectionedTable = splitSections(table.rows, heatWord);
   if (!sectionedTable.ok) return sectionedTable;
   const { sections, ignoredTexts, rowErrors: leadingRowErrors } = sectionedTable;
   const rowCount = sections.reduce((count, { rows }) => count + rows.length, leadingRowErrors.length);
-  if (rowCount === 0) return { ok: false, error: 'empty' };
-  if (rowCount > MAX_START_LIST_ROWS) return { ok: false, error: 'tooManyRows' };
+  if (rowCount === 0) return EMPTY;
+  if (rowCount > MAX_START_LIST_ROWS) return TOO_MANY_ROWS;
 
   return { ok: true, ...groupEntries([...leadingRowErrors, ...readEntries(sections)]), ignoredTexts };
 }

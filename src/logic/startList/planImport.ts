@@ -44,7 +44,10 @@ function indexRacesByHeatKey(projectRaces: readonly RaceRecord[]): Map<string, R
 }
 
 /** A listed heat creates a draft or corrects the draft of the same name. It never changes a recorded race. */
-export function planImport(listedRaces: readonly StartListRace[], projectRaces: readonly RaceRecord[]): PlannedRace[] {
+export function planImport(
+  listedRaces: readonly StartListRace[],
+  projectRaces: readonly RaceRecord[],
+): PlannedRace[] {
   const racesByHeatKey = indexRacesByHeatKey(projectRaces);
   return listedRaces.map(({ eventName, athletes: listedAthletes }) => {
     const athletes = fillSkippedLanes(listedAthletes);

@@ -45,7 +45,7 @@ function readEntry(row: TableRow, fields: Fields, layout: ColumnLayout): Entry |
   if (lane === undefined) return { error: 'laneNotNumber', value: fields.lane };
   if (lane < LANE_RANGE.min || lane > LANE_RANGE.max) return { error: 'laneOutOfRange', value: String(lane) };
   if (isTooLong(fields.name)) return { error: 'nameTooLong' };
-  if ((layout.eventIndex === undefined ? fields.heat : fields.event) === '') return { error: 'eventMissing' };
+  if (layout.eventIndex !== undefined && fields.event === '') return { error: 'eventMissing' };
 
   const eventName = composeEventName(fields.event, fields.heat, layout.heatWord);
   return typeof eventName === 'string' ? { ...row, eventName, lane, name: fields.name } : eventName;

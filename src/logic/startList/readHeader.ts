@@ -38,7 +38,10 @@ export function isHeaderRow({ cells }: TableRow): boolean {
 }
 
 /** A heat column's own header, such as "Lauf", replaces `defaultHeatWord`. */
-export function readHeader({ rowNumber, cells }: TableRow, defaultHeatWord: string): Header | StartListRejection {
+export function readHeader(
+  { rowNumber, cells }: TableRow,
+  defaultHeatWord: string,
+): Header | StartListRejection {
   const headers = cells.map(normalizeHeader);
   const eventIndex = findColumnIndex(headers, HEADER_WORDS.event);
   const heatIndex = findColumnIndex(headers, HEADER_WORDS.heat, eventIndex);
@@ -52,12 +55,14 @@ export function readHeader({ rowNumber, cells }: TableRow, defaultHeatWord: stri
 
   const usedIndexes = [eventIndex, heatIndex, laneIndex, ...nameIndexes];
   const unusedHeaders = cells.filter((cell, index) => cell !== '' && !usedIndexes.includes(index));
-  const usedHeaders = cells.filter((_, index) => usedIndexes.includes(index)).map((cell) => cell.toLowerCase());
+  const usedHeaders = cells
+    .filter((_, index) => usedIndexes.includes(index))
+    .map((cell) => cell.toLowerCase());
   const duplicate = unusedHeaders.find((cell) => usedHeaders.includes(cell.toLowerCase()));
   if (duplicate) return { ok: false, error: 'duplicateColumn', rowNumber, value: duplicate };
 
   const heatHeader = heatIndex === undefined ? undefined : headers[heatIndex];
-  const heatWord = HEAT_WORDS.find((word) => word.toLowerCase() === heatHeader) ?? defaultHeatWord;
+  const heatWord = HEAT_WORDS.find((word) => heatHeader?.includes(word.toLowerCase())) ?? defaultHeatWord;
   const layout = { eventIndex, heatIndex, laneIndex, nameIndexes, columnCount: cells.length, heatWord };
   return { ok: true, layout, unusedHeaders };
 }

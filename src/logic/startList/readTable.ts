@@ -14,7 +14,9 @@ function normalizeCell(cell: string): string {
 }
 
 function isLaneOrLaneHeader(cell: string): boolean {
-  return parseLaneCell(normalizeCell(cell)) !== undefined || HEADER_WORDS.lane.includes(normalizeHeader(cell));
+  return (
+    parseLaneCell(normalizeCell(cell)) !== undefined || HEADER_WORDS.lane.includes(normalizeHeader(cell))
+  );
 }
 
 /**

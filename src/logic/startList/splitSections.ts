@@ -30,7 +30,12 @@ function splitTableWithoutHeader(rows: TableRow[], heatWord: string): SectionedT
   if (!layout || !firstEntry) return { ok: false, error: 'headerNeeded' };
 
   const titles = rows.slice(0, firstEntryIndex).map(formatTitle);
-  return { ok: true, sections: [{ layout, rows: rows.slice(firstEntryIndex) }], rowErrors: [], ignoredTexts: titles };
+  return {
+    ok: true,
+    sections: [{ layout, rows: rows.slice(firstEntryIndex) }],
+    rowErrors: [],
+    ignoredTexts: titles,
+  };
 }
 
 /** Finds the columns of each row, and sets the title rows aside. */

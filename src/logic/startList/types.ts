@@ -30,6 +30,7 @@ export type RowErrorCode =
   | 'eventMissing'
   | 'eventTooLong'
   | 'heatConflict'
+  | 'heatNotNumber'
   | 'laneMissing'
   | 'laneNotNumber'
   | 'laneOutOfRange'
