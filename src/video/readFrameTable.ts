@@ -11,19 +11,29 @@ export interface RangeReader {
 
 const METADATA_ONLY = { metadataOnly: true };
 
+/** Muxers differ slightly in whether the declared duration includes edit and composition offsets. */
+const DURATION_TOLERANCE_SECONDS = 0.5;
+
 async function readFrameTicks(track: InputVideoTrack, timescale: number): Promise<number[]> {
   const sink = new EncodedPacketSink(track);
   const ticks = new Set<number>();
+  let endSeconds = 0;
   let packet = await sink.getFirstPacket(METADATA_ONLY);
   while (packet) {
     // A negative timestamp belongs to a frame that the edit list hides.
     if (packet.timestamp >= 0) ticks.add(Math.round(packet.timestamp * timescale));
+    endSeconds = Math.max(endSeconds, packet.timestamp + packet.duration);
     packet = await sink.getNextPacket(packet, METADATA_ONLY);
   }
   if (ticks.size === 0) throw new InvalidVideoError('The video track has no frames');
-  // The sink returns null for a sample that the index lists but that lies beyond the end of the file.
-  if (!(await sink.getPacket(Infinity, METADATA_ONLY))) {
-    throw new InvalidVideoError(`The file is truncated after ${ticks.size} frames`);
+
+  // The sink stops silently at the end of the file. A fragmented file, which is what a killed iOS recording
+  // leaves, declares no duration and keeps its readable frames.
+  const declaredSeconds = (await track.getDurationFromMetadata()) ?? endSeconds;
+  if (declaredSeconds - endSeconds > DURATION_TOLERANCE_SECONDS) {
+    throw new InvalidVideoError(
+      `The file is truncated at ${endSeconds.toFixed(2)} s of ${declaredSeconds.toFixed(2)} s`,
+    );
   }
   // Packets are in decode order, which differs from presentation order when there are B-frames.
   return Array.from(Float64Array.from(ticks).sort());
@@ -32,7 +42,7 @@ async function readFrameTicks(track: InputVideoTrack, timescale: number): Promis
 async function parseFrameTable(input: Input): Promise<FrameTable> {
   if (!(await input.canRead())) throw new InvalidVideoError('The file is not an MP4 or QuickTime video');
   const track = await input.getPrimaryVideoTrack();
-  if (!track) throw new InvalidVideoError('The file has no video track, or is truncated before its index');
+  if (!track) throw new InvalidVideoError('The file has no video track');
   const timescale = await track.getTimeResolution();
   return {
     timescale,
@@ -68,7 +78,7 @@ export async function readFrameTable({ sizeBytes, readRange }: RangeReader): Pro
   } catch (error) {
     if (readErrors.length > 0) throw readErrors[0];
     if (error instanceof InvalidVideoError) throw error;
-    throw new InvalidVideoError(`The file's index is damaged: ${String(error)}`, { cause: error });
+    throw new InvalidVideoError(`The file is truncated or damaged (${String(error)})`, { cause: error });
   } finally {
     input.dispose();
   }
