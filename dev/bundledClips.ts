@@ -1,7 +1,6 @@
 import type { FrameRate } from '@/logic/types';
 import { Asset } from 'expo-asset';
 
-
 import clip120 from './clips/finish-120fps.mp4';
 import clip240 from './clips/finish-240fps.mp4';
 import clip30 from './clips/finish-30fps.mp4';

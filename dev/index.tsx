@@ -2,7 +2,6 @@ import { App } from '@/App';
 import { registerRootComponent } from 'expo';
 import { Suspense, use } from 'react';
 
-
 import { parsePreviewParameters } from './previewParameters';
 import { createPreviewServices } from './previewServices';
 

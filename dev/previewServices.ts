@@ -1,4 +1,3 @@
-
 import { createDeviceKeyValueStore } from '@/device/keyValueStore';
 import { createDeviceVideoPlayer } from '@/device/videoPlayer';
 import type { Services } from '@/services/services';

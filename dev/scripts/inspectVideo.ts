@@ -1,7 +1,6 @@
 import { readFrameTable } from '@/video/readFrameTable';
 import { openAsBlob } from 'node:fs';
 
-
 import { createBlobReader } from '../blobReader';
 
 import { runFileCommand } from './runFileCommand';

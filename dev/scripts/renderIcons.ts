@@ -3,7 +3,6 @@ import { LOGO_GLYPH_SVG, LOGO_SVG } from '@/theme/logo';
 import { chromium } from '@playwright/test';
 import path from 'node:path';
 
-
 import { findChromium } from './chromium';
 
 const ICON_SIZE_PX = 1024;
