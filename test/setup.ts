@@ -1,5 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { ScrollView } from 'react-native';
+
 // expo-router's testing library replaces reanimated with a mock that lacks most of the API.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
 jest.mock(
@@ -16,3 +18,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
+
+// Reanimated subscribes to a scroll view by its node handle, which the preset's mock leaves undefined.
+ScrollView.prototype.getScrollableNode = () => 1;
