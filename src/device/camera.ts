@@ -1,5 +1,40 @@
-import type { CameraService } from '@/services/camera';
+import { Platform } from 'react-native';
+import {
+  getDefaultCameraDevice,
+  type PermissionStatus as NativePermissionStatus,
+  VisionCamera,
+} from 'react-native-vision-camera';
+
+import { FRAME_RATES } from '@/logic/constants';
+import type { CameraService, PermissionStatus } from '@/services/camera';
+
+import { DeviceCameraPreview } from './DeviceCameraPreview';
+
+const PERMISSION_STATUSES: Record<NativePermissionStatus, PermissionStatus> = {
+  authorized: 'granted',
+  'not-determined': 'requestable',
+  denied: 'denied',
+  restricted: 'denied',
+};
 
 export function createDeviceCamera(): CameraService {
-  return { getSupportedFrameRates: async () => [30, 60, 120, 240] };
+  return {
+    // Both platforms list devices and their formats without the camera permission.
+    async getSupportedFrameRates() {
+      const device = await getDefaultCameraDevice('back');
+      return device ? FRAME_RATES.filter((fps) => device.supportsFPS(fps)) : [];
+    },
+    getPermissionStatus: (permission) =>
+      PERMISSION_STATUSES[
+        permission === 'camera'
+          ? VisionCamera.cameraPermissionStatus
+          : VisionCamera.microphonePermissionStatus
+      ],
+    async requestPermission(permission) {
+      if (permission === 'camera') await VisionCamera.requestCameraPermission();
+      else await VisionCamera.requestMicrophonePermission();
+    },
+    videoFileExtension: Platform.OS === 'ios' ? 'mov' : 'mp4',
+    Preview: DeviceCameraPreview,
+  };
 }

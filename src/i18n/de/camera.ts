@@ -10,7 +10,7 @@ export const camera: Messages['camera'] = {
   turnAudioOff: 'Ton ausschalten',
   turnAudioOn: 'Ton einschalten',
   zoom: 'Zoom, {{zoom}}×',
-  focusCenter: 'Auf die Mitte scharfstellen',
+  focusOnLine: 'Auf die Linie scharfstellen',
   preview: 'Kamerabild',
   line: {
     width: 'Linienbreite',

@@ -8,7 +8,7 @@ export const camera = {
   turnAudioOff: 'Turn sound off',
   turnAudioOn: 'Turn sound on',
   zoom: 'Zoom, {{zoom}}×',
-  focusCenter: 'Focus on the centre',
+  focusOnLine: 'Focus on the line',
   preview: 'Camera picture',
   line: {
     width: 'Line width',

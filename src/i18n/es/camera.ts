@@ -10,7 +10,7 @@ export const camera: Messages['camera'] = {
   turnAudioOff: 'Desactivar el sonido',
   turnAudioOn: 'Activar el sonido',
   zoom: 'Zoom, {{zoom}}×',
-  focusCenter: 'Enfocar el centro',
+  focusOnLine: 'Enfocar la línea',
   preview: 'Imagen de la cámara',
   line: {
     width: 'Grosor',
