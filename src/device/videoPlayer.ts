@@ -1,5 +1,0 @@
-import type { VideoPlayerService } from '@/services/videoPlayer';
-
-export function createDeviceVideoPlayer(): VideoPlayerService {
-  return {};
-}
