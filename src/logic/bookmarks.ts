@@ -34,7 +34,10 @@ export function addBookmark(
   return { ok: true, record: { ...race, bookmarks } };
 }
 
-export function renameBookmark(race: RecordedRace, { id, label }: { id: string; label: string }): BookmarkEdit {
+export function renameBookmark(
+  race: RecordedRace,
+  { id, label }: { id: string; label: string },
+): BookmarkEdit {
   const error = validateBookmarkLabel(label);
   if (error) return { ok: false, error };
   const bookmark = race.bookmarks.find((candidate) => candidate.id === id);
@@ -58,7 +61,9 @@ export function listBookmarkSplits(race: RecordedRace, precision: Precision): Bo
       bookmark,
       timeText: formatRaceTime(elapsed, precision),
       splitText:
-        previousElapsed && previousElapsed.ticks >= 0 ? formatGap(elapsed, previousElapsed, precision) : undefined,
+        previousElapsed && previousElapsed.ticks >= 0
+          ? formatGap(elapsed, previousElapsed, precision)
+          : undefined,
     };
   });
 }

@@ -1,6 +1,14 @@
 import { applyResultChanges } from './race';
 import { findLaneMark } from './results';
-import type { Athlete, FinishLine, FramePosition, LaneMark, RaceEdit, RecordedRace, Rejection } from './types';
+import type {
+  Athlete,
+  FinishLine,
+  FramePosition,
+  LaneMark,
+  RaceEdit,
+  RecordedRace,
+  Rejection,
+} from './types';
 
 type LaneMarkRejection = Rejection<'markBeforeStart' | 'laneOutOfRange'>;
 type StartRejection = Rejection<'startAfterMark'> & { lane: number };
@@ -23,7 +31,8 @@ export function setLaneMark(
   if (!athlete) return { ok: false, error: 'laneOutOfRange' };
   if (position.timeTicks < race.startTimeTicks) return { ok: false, error: 'markBeforeStart' };
 
-  if (findActiveLaneMark(race, athlete)?.frameIndex === position.frameIndex) return { ok: true, record: race };
+  if (findActiveLaneMark(race, athlete)?.frameIndex === position.frameIndex)
+    return { ok: true, record: race };
 
   const laneMarks = [...race.laneMarks.filter((mark) => mark.lane !== lane), { lane, ...position }].sort(
     (first, second) => first.lane - second.lane,

@@ -3,8 +3,7 @@ import type { RecordedRace } from './types';
 
 /** Anything that the timeline shows at a frame. `key` is unique within a race. */
 export type Marker = { key: string; frameIndex: number } & (
-  | { kind: 'start' | 'bookmark' }
-  | { kind: 'laneMark'; lane: number }
+  { kind: 'start' | 'bookmark' } | { kind: 'laneMark'; lane: number }
 );
 
 /** The start (if it is set), the lane marks and the bookmarks, in frame order. */

@@ -35,7 +35,11 @@ export function findLastPlayableFrameIndex(table: FrameTable, durationSeconds: n
   return findFrameIndexAtPlayerTime(table, durationSeconds - DURATION_TOLERANCE_SECONDS);
 }
 
-export function findReplayStartIndex(table: FrameTable, endFrameIndex: number, replaySeconds: number): number {
+export function findReplayStartIndex(
+  table: FrameTable,
+  endFrameIndex: number,
+  replaySeconds: number,
+): number {
   const { timeTicks } = getFramePosition(table, endFrameIndex);
   return findFrameIndex(table, timeTicks - replaySeconds * table.timescale);
 }

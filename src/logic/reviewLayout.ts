@@ -22,7 +22,7 @@ const LANE_ROW_HEIGHT = 60;
 /** A picture that would be taller than this fraction of the screen may shrink to it before controls collapse. */
 const MAX_PICTURE_FRACTION = 0.42;
 /** A picture may shrink this much before controls collapse. */
-const PICTURE_SHRINK_FACTOR = 0.94;
+const PICTURE_SHRINK_FACTOR = 0.9;
 const MAX_LANES_PER_ROW = 4;
 const MAX_STACKED_CONTROLS_WIDTH = 640;
 const MIN_SIDE_BY_SIDE_HEADER_HEIGHT = 600;

@@ -2,7 +2,11 @@ import { createStore } from 'zustand/vanilla';
 
 import { clampNumber } from '@/logic/clamp';
 import { getFramePosition, getLastFrameIndex } from '@/logic/frameTable';
-import { findFrameIndexAtPlayerTime, findLastPlayableFrameIndex, findReplayStartIndex } from '@/logic/playerTime';
+import {
+  findFrameIndexAtPlayerTime,
+  findLastPlayableFrameIndex,
+  findReplayStartIndex,
+} from '@/logic/playerTime';
 import type { FrameTable } from '@/logic/types';
 import type { VideoPlayerService } from '@/services/videoPlayer';
 
@@ -12,7 +16,11 @@ import type { PlaybackSpeed, PlaybackState, PlaybackStore } from './playbackStat
 /** After a replay seeks to its start, this many progress reports may still carry a time past its end. */
 const MAX_STALE_REPORT_COUNT = 3;
 
-export function createPlaybackStore(service: VideoPlayerService, uri: string, table: FrameTable): PlaybackStore {
+export function createPlaybackStore(
+  service: VideoPlayerService,
+  uri: string,
+  table: FrameTable,
+): PlaybackStore {
   const { setState, ...store } = createStore<PlaybackState>(() => ({
     status: 'loading',
     mode: 'paused',

@@ -10,6 +10,7 @@ import { TextField } from '@/components/TextField';
 import type { BookmarkTarget } from '@/hooks/useBookmarkSheets';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useSetting } from '@/hooks/useSetting';
+import { formatTextError } from '@/i18n/formatTextError';
 import { validateBookmarkLabel } from '@/logic/bookmarks';
 import { MAX_NAME_LENGTH } from '@/logic/constants';
 import { formatRaceTime, getElapsedTime } from '@/logic/raceTime';
@@ -25,7 +26,14 @@ interface BookmarkFormSheetProps {
   onDismissed?(): void;
 }
 
-export function BookmarkFormSheet({ race, target, isOpen, onSave, onClose, onDismissed }: BookmarkFormSheetProps) {
+export function BookmarkFormSheet({
+  race,
+  target,
+  isOpen,
+  onSave,
+  onClose,
+  onDismissed,
+}: BookmarkFormSheetProps) {
   const { t } = useTranslation();
   const precision = useSetting('precision');
   const initialLabel = target.label ?? '';
@@ -67,10 +75,14 @@ export function BookmarkFormSheet({ race, target, isOpen, onSave, onClose, onDis
         onChangeText={setLabel}
         onSubmitEditing={saveLabel}
         returnKeyType="done"
-        errorMessage={error && t(`common.textError.${error}`, { maxLength: MAX_NAME_LENGTH })}
+        errorMessage={formatTextError(error, MAX_NAME_LENGTH, t)}
         testID="bookmark-label"
       />
-      <DiscardDialog isOpen={isConfirmingDiscard} onDiscard={onClose} onClose={() => setIsConfirmingDiscard(false)} />
+      <DiscardDialog
+        isOpen={isConfirmingDiscard}
+        onDiscard={onClose}
+        onClose={() => setIsConfirmingDiscard(false)}
+      />
     </Sheet>
   );
 }

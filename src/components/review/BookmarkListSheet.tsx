@@ -29,7 +29,14 @@ interface BookmarkListSheetProps extends BookmarkActions {
   onClose(): void;
 }
 
-export function BookmarkListSheet({ race, isOpen, onClose, onSelect, onRename, onDelete }: BookmarkListSheetProps) {
+export function BookmarkListSheet({
+  race,
+  isOpen,
+  onClose,
+  onSelect,
+  onRename,
+  onDelete,
+}: BookmarkListSheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const splits = listBookmarkSplits(race, useSetting('precision'));
@@ -41,7 +48,12 @@ export function BookmarkListSheet({ race, isOpen, onClose, onSelect, onRename, o
   }
 
   return (
-    <Sheet isOpen={isOpen} title={t('review.bookmarks.title')} onClose={onClose} onDismissed={runSelectedAction}>
+    <Sheet
+      isOpen={isOpen}
+      title={t('review.bookmarks.title')}
+      onClose={onClose}
+      onDismissed={runSelectedAction}
+    >
       {splits.length === 0 ? (
         <View style={styles.empty}>
           <IconMedallion icon={Flag} iconSize={24} />
@@ -66,7 +78,12 @@ export function BookmarkListSheet({ race, isOpen, onClose, onSelect, onRename, o
   );
 }
 
-function BookmarkRow({ split, onSelect, onRename, onDelete }: Required<BookmarkActions> & { split: BookmarkSplit }) {
+function BookmarkRow({
+  split,
+  onSelect,
+  onRename,
+  onDelete,
+}: Required<BookmarkActions> & { split: BookmarkSplit }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bookmark, timeText, splitText } = split;
@@ -121,7 +138,13 @@ function BookmarkRow({ split, onSelect, onRename, onDelete }: Required<BookmarkA
 const useStyles = createThemedStyles((colors) => ({
   empty: { gap: SPACING.lg, paddingBottom: SPACING.xl },
   emptyText: { textAlign: 'center' },
-  row: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.md, borderTopWidth: 1, borderColor: colors.border },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginRight: -SPACING.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
   summary: {
     flex: 1,
     minHeight: 60,

@@ -40,7 +40,9 @@ export function BookmarkSheets({ race, review, playback, sheets }: BookmarkSheet
         onClose={closeSheet}
         onSelect={playback && (({ frameIndex }) => playback.moveToFrame(() => frameIndex))}
         onRename={openForm}
-        onDelete={({ id }) => void review.applyEdit({ kind: 'bookmark' }, (latest) => deleteBookmark(latest, id))}
+        onDelete={({ id }) =>
+          void review.applyEdit({ kind: 'bookmark' }, (latest) => deleteBookmark(latest, id))
+        }
       />
       {form && (
         <BookmarkFormSheet

@@ -58,7 +58,10 @@ export function FrameScrubber({ playback, position, markers }: FrameScrubberProp
 
 function buildTickPath(width: number, spacing: number, tickHeight: number): string {
   const tickCount = Math.ceil(width / spacing);
-  return Array.from({ length: tickCount }, (_, index) => `M${index * spacing} ${TICKS_HEIGHT}v-${tickHeight}`).join('');
+  return Array.from(
+    { length: tickCount },
+    (_, index) => `M${index * spacing} ${TICKS_HEIGHT}v-${tickHeight}`,
+  ).join('');
 }
 
 interface RulerTicksProps {
@@ -97,7 +100,11 @@ function RulerTicks({ position, halfWidth, lastFrameIndex }: RulerTicksProps) {
             strokeOpacity={0.55}
             strokeWidth={1.5}
           />
-          <Path d={buildTickPath(width, PERIOD_WIDTH, TICKS_HEIGHT)} stroke={textSecondary} strokeWidth={1.5} />
+          <Path
+            d={buildTickPath(width, PERIOD_WIDTH, TICKS_HEIGHT)}
+            stroke={textSecondary}
+            strokeWidth={1.5}
+          />
         </Svg>
       </Animated.View>
       <Animated.View style={[styles.ticks, styles.mask, leadingMaskStyle]} />

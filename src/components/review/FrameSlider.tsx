@@ -27,7 +27,9 @@ export function FrameSlider({ playback, stepFrameCount, ...viewProps }: FrameSli
       aria-valuetext={t('common.frame', { frameIndex })}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={({ nativeEvent: { actionName } }) =>
-        playback.moveToFrame((index) => index + (actionName === 'increment' ? stepFrameCount : -stepFrameCount))
+        playback.moveToFrame(
+          (index) => index + (actionName === 'increment' ? stepFrameCount : -stepFrameCount),
+        )
       }
       {...viewProps}
     />

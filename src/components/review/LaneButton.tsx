@@ -22,8 +22,7 @@ export type LaneButtonSize = 'narrow' | 'medium' | 'wide';
 
 /** The length of `59.99`. A longer time is set smaller, or replaced by a check mark on a narrow button. */
 const MAX_SHORT_TIME_LENGTH = 5;
-const MAX_MEDIUM_NAME_LENGTH = 9;
-const MIN_FIRST_NAME_LENGTH = 3;
+const MIN_NAME_WORD_LENGTH = 3;
 const MAX_FONT_SCALE = 1.15;
 
 interface LaneButtonProps {
@@ -34,9 +33,10 @@ interface LaneButtonProps {
   actions: MarkingActions;
 }
 
-function shortenName(name: string): string {
-  const [firstWord = name] = name.split(' ');
-  return name.length > MAX_MEDIUM_NAME_LENGTH && firstWord.length >= MIN_FIRST_NAME_LENGTH ? firstWord : name;
+/** Keeps a name such as "Team A" or "St Mary's" whole, because its first word does not identify it. */
+function getFirstName(name: string): string {
+  const [firstWord = '', secondWord = ''] = name.split(' ');
+  return Math.min(firstWord.length, secondWord.length) >= MIN_NAME_WORD_LENGTH ? firstWord : name;
 }
 
 /** Outlined when unmarked, tinted with its time when marked, and filled when the playhead is on its mark. */
@@ -48,7 +48,10 @@ export function LaneButton({ race, athlete, playback, size, actions }: LaneButto
   const precision = useSetting('precision');
   const { lane, status } = athlete;
   const mark = findActiveLaneMark(race, athlete);
-  const isOnMark = useStore(playback, (state) => state.mode !== 'playing' && state.frameIndex === mark?.frameIndex);
+  const isOnMark = useStore(
+    playback,
+    (state) => state.mode !== 'playing' && state.frameIndex === mark?.frameIndex,
+  );
 
   const laneColor = getLaneColor(lane);
   const name = formatAthleteName(athlete, t);
@@ -56,9 +59,18 @@ export function LaneButton({ race, athlete, playback, size, actions }: LaneButto
   const statusText = status && t(`review.laneStatus.${status}`);
   const valueText = statusText ?? timeText ?? '';
   const isLongValue = valueText.length > MAX_SHORT_TIME_LENGTH;
+  const hasCheckMark = size === 'narrow' && isLongValue;
   const textColor = isOnMark ? 'onAccent' : 'textPrimary';
-  const markedStyle = { borderColor: laneColor, backgroundColor: isOnMark ? laneColor : applyOpacity(laneColor, 0.16) };
-  const labelParts = [t('common.lane', { lane }), athlete.name, statusText, timeText ?? t('review.notMarked')];
+  const markedStyle = {
+    borderColor: laneColor,
+    backgroundColor: isOnMark ? laneColor : applyOpacity(laneColor, 0.16),
+  };
+  const labelParts = [
+    t('common.lane', { lane }),
+    athlete.name,
+    statusText,
+    timeText ?? t('review.notMarked'),
+  ];
   const clearMark = () => void actions.clearLane(lane);
 
   return (
@@ -78,13 +90,14 @@ export function LaneButton({ race, athlete, playback, size, actions }: LaneButto
           variant="number"
           maxFontSizeMultiplier={1}
           color="onAccent"
-          style={!isOnMark && (isDark ? { color: laneColor } : [styles.numberChip, { backgroundColor: laneColor }])}
+          style={
+            !isOnMark && (isDark ? { color: laneColor } : [styles.numberChip, { backgroundColor: laneColor }])
+          }
         >
           {lane}
         </AppText>
-        {size === 'narrow' && isLongValue ? (
-          <Check size={16} color={colors[textColor]} />
-        ) : (
+        {hasCheckMark && <Check size={16} color={colors[textColor]} />}
+        {!hasCheckMark && valueText !== '' && (
           <AppText
             variant="numberSmall"
             color={textColor}
@@ -103,7 +116,7 @@ export function LaneButton({ race, athlete, playback, size, actions }: LaneButto
           numberOfLines={1}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
-          {size === 'wide' ? name : shortenName(name)}
+          {size === 'wide' ? name : getFirstName(name)}
         </AppText>
       )}
     </Touchable>
@@ -124,6 +137,13 @@ const useStyles = createThemedStyles((colors) => ({
   narrowButton: { paddingHorizontal: 0, borderRadius: 10 },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   column: { alignItems: 'center' },
-  numberChip: { minWidth: 20, overflow: 'hidden', borderRadius: 6, fontSize: 16, lineHeight: 22, textAlign: 'center' },
+  numberChip: {
+    minWidth: 20,
+    overflow: 'hidden',
+    borderRadius: 6,
+    fontSize: 16,
+    lineHeight: 22,
+    textAlign: 'center',
+  },
   smallValue: { fontSize: 12, lineHeight: 16, letterSpacing: -0.3 },
 }));

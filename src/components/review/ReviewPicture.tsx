@@ -59,7 +59,9 @@ export function ReviewPicture({ playback, finishLine, lineAdjustment, extraButto
           <Animated.View style={[styles.frame, { left, top, width, height }, zoomStyle]}>
             <PictureView />
           </Animated.View>
-          {!draftLine && !isLineHidden && <FinishLineOverlay segment={segment} widthPx={finishLine.widthPx} />}
+          {!draftLine && !isLineHidden && (
+            <FinishLineOverlay segment={segment} widthPx={finishLine.widthPx} />
+          )}
         </View>
       </GestureDetector>
       {draftLine ? (

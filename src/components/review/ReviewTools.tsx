@@ -23,7 +23,14 @@ interface ReviewToolsProps {
   onAddBookmark(position: FramePosition): void;
 }
 
-export function ReviewTools({ race, playback, review, actions, hasShortLabels, onAddBookmark }: ReviewToolsProps) {
+export function ReviewTools({
+  race,
+  playback,
+  review,
+  actions,
+  hasShortLabels,
+  onAddBookmark,
+}: ReviewToolsProps) {
   const { t } = useTranslation();
   const replaySeconds = useSetting('replaySeconds');
   const isReplaying = useStore(playback, ({ replayRange }) => replayRange !== undefined);
@@ -37,7 +44,12 @@ export function ReviewTools({ race, playback, review, actions, hasShortLabels, o
 
   return (
     <View style={styles.row}>
-      <ToolButton icon={Timer} {...getLabels('setStart')} onPress={() => void actions.setStart()} testID="set-start" />
+      <ToolButton
+        icon={Timer}
+        {...getLabels('setStart')}
+        onPress={() => void actions.setStart()}
+        testID="set-start"
+      />
       <ToolButton
         icon={Flag}
         {...getLabels('addBookmark')}

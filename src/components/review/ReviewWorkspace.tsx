@@ -80,7 +80,13 @@ export function ReviewWorkspace(props: ReviewWorkspaceProps) {
           <FrameScrubber playback={playback} position={position} markers={markers} />
         </View>
       </View>
-      <View style={[styles.controls, isSideBySide ? styles.sideControls : styles.stackedControls, { width: controlsWidth }]}>
+      <View
+        style={[
+          styles.controls,
+          isSideBySide ? styles.sideControls : styles.stackedControls,
+          { width: controlsWidth },
+        ]}
+      >
         {draftLine ? (
           <LineAdjustmentPanel widthPx={draftLine.widthPx} lineAdjustment={lineAdjustment} />
         ) : (

@@ -77,7 +77,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  chip: { width: CHIP_SIZE, height: CHIP_SIZE, alignItems: 'center', justifyContent: 'center', borderRadius: 6 },
+  chip: {
+    width: CHIP_SIZE,
+    height: CHIP_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 6,
+  },
   laneNumber: { fontSize: 12, lineHeight: 16 },
   tick: { width: TICK_WIDTH, height: 16, borderRadius: RADIUS.pill },
 });

@@ -24,7 +24,12 @@ export function SpeedRow({ playback }: { playback: PlaybackStore }) {
   const { t } = useTranslation();
   const speed = useStore(playback, (state) => state.speed);
   return (
-    <SegmentedControl label={t('review.speed')} segments={SEGMENTS} value={speed} onChange={playback.setSpeed} />
+    <SegmentedControl
+      label={t('review.speed')}
+      segments={SEGMENTS}
+      value={speed}
+      onChange={playback.setSpeed}
+    />
   );
 }
 

@@ -104,7 +104,13 @@ function centerOnTrack(height: number) {
 
 const useStyles = createThemedStyles((colors) => ({
   timeline: { height: TOUCH_TARGET_SIZE, pointerEvents: 'box-only' },
-  track: { ...centerOnTrack(8), left: 0, right: 0, borderRadius: RADIUS.pill, backgroundColor: colors.border },
+  track: {
+    ...centerOnTrack(8),
+    left: 0,
+    right: 0,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.border,
+  },
   replayRange: { ...centerOnTrack(8), borderRadius: RADIUS.pill, backgroundColor: colors.accentFill },
   tick: { ...centerOnTrack(20), width: TICK_WIDTH, borderRadius: RADIUS.pill },
   flag: { position: 'absolute', top: TRACK_CENTER_Y - 19, marginLeft: -1 },
