@@ -25,9 +25,10 @@ import { CameraHeader } from './CameraHeader';
 import { CameraNotices } from './CameraNotices';
 import { ControlLayout } from './ControlLayout';
 import { FramingLayer, LockedLine } from './FramingLayer';
-import { RaceStartControl } from './RaceStartControl';
+import { RaceClock } from './RaceClock';
 import { RecordButton } from './RecordButton';
 import { RecordingTimer } from './RecordingTimer';
+import { StartButton } from './StartButton';
 import { ZoomButton } from './ZoomButton';
 
 interface ViewfinderProps {
@@ -95,6 +96,10 @@ export function Viewfinder({
     else if (session) void recordingStore.startRecording(session, { finishLine, zoom });
   }
 
+  function markRaceStart() {
+    if (recordingStore.markRaceStart()) system.playHaptic('firm');
+  }
+
   const recordButton = (
     <RecordButton
       isRecording={!isIdle}
@@ -133,15 +138,15 @@ export function Viewfinder({
     afterRecordButton: <ZoomButton zoom={zoom} maxZoom={session?.maxZoom ?? 1} onChange={framing.setZoom} />,
   };
   const recorder = recording.phase === 'recording' ? recording.recorder : undefined;
+  const startOffsetMs = 'pending' in recording ? recording.pending.startOffsetMs : undefined;
   const recordingControls = !isSaving && {
-    top: <RecordingTimer recorder={recorder} />,
-    bottom: (
-      <RaceStartControl
-        recorder={recorder}
-        startOffsetMs={'pending' in recording ? recording.pending.startOffsetMs : undefined}
-        onStart={() => recordingStore.markRaceStart() && system.playHaptic('firm')}
-      />
+    top: (
+      <>
+        <RecordingTimer recorder={recorder} />
+        {startOffsetMs !== undefined && <RaceClock recorder={recorder} startOffsetMs={startOffsetMs} />}
+      </>
     ),
+    bottom: startOffsetMs === undefined && <StartButton recorder={recorder} onStart={markRaceStart} />,
   };
 
   return (
