@@ -26,7 +26,7 @@ export function createDeviceShareSheet(): ShareSheet {
         await shareFile(namedFile, 'application/pdf');
       }),
 
-    async shareVideo({ fileUri, fileName }) {
+    async shareVideo({ fileUri, fileName }, signal) {
       const original = new File(fileUri);
       if (fileName === undefined) return shareFile(original, VIDEO_MIME_TYPE);
       // Keyed by the recording, so that sharing it with several people makes one copy.
@@ -34,7 +34,7 @@ export function createDeviceShareSheet(): ShareSheet {
         const copy = new File(directory, fileName);
         const isCopyComplete = copy.exists && copy.size === original.size;
         if (!isCopyComplete) await original.copy(copy, { overwrite: true });
-        await shareFile(copy, VIDEO_MIME_TYPE);
+        if (!signal.aborted) await shareFile(copy, VIDEO_MIME_TYPE);
       });
     },
 

@@ -1,5 +1,5 @@
 /** Hebrew, Arabic and the other right-to-left scripts, and the explicit direction controls. */
-const RIGHT_TO_LEFT_CHARACTER = /[\u0590-\u08FF\u200F\u202A-\u202E\uFB1D-\uFDFF\uFE70-\uFEFC]/;
+const RIGHT_TO_LEFT_CHARACTER = /[\u0590-\u08FF\u200F\u202A-\u202E\u2067\uFB1D-\uFDFF\uFE70-\uFEFC]/;
 const FIRST_STRONG_ISOLATE = '\u2068';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
 

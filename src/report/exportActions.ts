@@ -15,7 +15,7 @@ export type ExportNotice = { type: 'videoSaved' } | { type: 'missingFrameImages'
 export interface ExportContext {
   report: RaceReport;
   services: FrameImageSource & Pick<Services, 'pdfPrinter' | 'shareSheet' | 'photoLibrary' | 'system'>;
-  /** Once aborted, the PDF is abandoned and no share sheet opens for it. */
+  /** Once aborted, no share sheet opens for a file that is still being prepared. */
   signal: AbortSignal;
   /** Undefined when there is no more progress to show. */
   onProgress(progress: ExportProgress | undefined): void;
@@ -48,9 +48,7 @@ export async function sharePdf({
   }
 }
 
-export async function shareVideo({
-  report,
-  services,
+export async function shareVideo({ report, services, signal,
   onProgress,
 }: ExportContext): Promise<ExportProblem | undefined> {
   const { videoFiles, shareSheet } = services;
@@ -63,10 +61,8 @@ export async function shareVideo({
     const hasSpaceForCopy = freeBytes === null || freeBytes - sizeBytes >= RESERVED_FREE_BYTES;
     const extension = videoUri.slice(videoUri.lastIndexOf('.') + 1);
     onProgress({ step: 'sharingVideo' });
-    await shareSheet.shareVideo({
-      fileUri: videoFiles.resolveUri(videoUri),
-      fileName: hasSpaceForCopy ? createReportFileName(report, extension) : undefined,
-    });
+    const fileName = hasSpaceForCopy ? createReportFileName(report, extension) : undefined;
+    await shareSheet.shareVideo({ fileUri: videoFiles.resolveUri(videoUri), fileName }, signal);
     return undefined;
   } catch {
     return 'shareFailed';

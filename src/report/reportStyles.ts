@@ -42,6 +42,7 @@ th { color: ${colors.textSecondary}; font-size: 11px; font-weight: normal; }
 td { border-top: 1px solid ${colors.border}; font-size: 14px; }
 .name { width: 100%; max-width: 0; white-space: normal; }
 .rank, .time { font-weight: bold; }
+th.time { font-weight: normal; }
 td.time { font-size: 16px; }
 .detail, .time { padding-left: 18px; text-align: right; }
 td.detail { color: ${colors.textSecondary}; font-size: 12px; }
@@ -54,7 +55,7 @@ figure { min-width: 0; padding: 0 6px; }
 .picture { position: relative; overflow: hidden; border-radius: 8px; background: ${colors.surfaceRaised}; }
 .picture > * { position: absolute; top: 0; left: 0; width: 100%; height: 100%; }
 .placeholder { display: flex; align-items: center; justify-content: center; padding: 12px; text-align: center; }
-figcaption { display: flex; padding-top: 5px; font-size: 12px; }
+figcaption { display: flex; padding: 5px 8px 0; font-size: 12px; }
 figcaption b { flex: none; }
 .athlete { flex: 1; min-width: 0; padding: 0 8px; }
 .athlete .muted { display: inline-block; font-size: 11px; }

@@ -12,8 +12,11 @@ export interface TextFile {
 export interface ShareSheet {
   /** Takes ownership of the temporary file from `PdfPrinter.printPdf`. */
   sharePdf(pdf: { fileUri: string; fileName: string }): Promise<void>;
-  /** Shares a temporary copy called `fileName`, or the original file when `fileName` is undefined. */
-  shareVideo(video: { fileUri: string; fileName: string | undefined }): Promise<void>;
+  /**
+   * Shares a temporary copy called `fileName`, or the original file when `fileName` is undefined. The sheet
+   * stays closed when `signal` is aborted during the copy.
+   */
+  shareVideo(video: { fileUri: string; fileName: string | undefined }, signal: AbortSignal): Promise<void>;
   shareTextFile(file: TextFile): Promise<void>;
   shareText(text: string): Promise<void>;
 }

@@ -9,14 +9,14 @@ import { FinishLineOverlay } from '@/components/FinishLineOverlay';
 import { Touchable } from '@/components/Touchable';
 import { useFrameImage } from '@/hooks/useFrameImage';
 import { useViewSize } from '@/hooks/useViewSize';
-import { cropFrameToFinishLine } from '@/logic/frameCrop';
+import { cropFrameToBanner } from '@/logic/frameCrop';
 import { getLineSegment, type Size } from '@/logic/frameGeometry';
 import type { RecordedRace } from '@/logic/types';
 import { PALETTES, VIDEO_COLORS } from '@/theme/colors';
 import { ColorSchemeContext, createThemedStyles, useColors } from '@/theme/ColorSchemeContext';
 import { RADIUS, SPACING } from '@/theme/metrics';
 
-const ASPECT_RATIOS = { landscapeVideo: 2.5, portraitVideo: 2 };
+const ASPECT_RATIOS = { landscapeVideo: 2.35, portraitVideo: 2 };
 
 interface WinnerFrameProps {
   race: RecordedRace;
@@ -87,11 +87,9 @@ function CroppedFrame({
 }) {
   const styles = useStyles();
   const { finishLine, videoWidthPx, videoHeightPx } = race;
-  const { x, y, width, height } = cropFrameToFinishLine(
+  const { x, y, width, height } = cropFrameToBanner(
     { width: videoWidthPx, height: videoHeightPx },
-    viewSize,
-    finishLine,
-  );
+    viewSize);
   const segment = useDerivedValue(() => getLineSegment(finishLine, { x: 0, y: 0, width, height }));
   const source = { uri: imageUri };
 
