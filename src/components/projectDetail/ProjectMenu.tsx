@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
@@ -11,15 +12,18 @@ import { IconButton } from '@/components/IconButton';
 import { DeleteProjectDialog } from '@/components/projects/DeleteProjectDialog';
 import { ProjectSheet } from '@/components/projects/ProjectSheet';
 import { useAppStores } from '@/hooks/useAppStores';
-import { type ProjectSummary } from '@/logic/projectSummary';
+import { useProjectCsvExport } from '@/hooks/useProjectCsvExport';
+import { countVideos, type ProjectSummary } from '@/logic/projectSummary';
 
 /** The header's menu button, and the sheets that it leads to. */
 export function ProjectMenu({ summary, onImport }: { summary: ProjectSummary; onImport(): void }) {
   const { t } = useTranslation();
   const { library } = useAppStores();
   const { project, raceCounts } = summary;
+  const { exportCsv } = useProjectCsvExport(project.id);
   const [openSheet, setOpenSheet] = useState<'menu' | 'edit' | 'delete'>();
   const closeSheet = () => setOpenSheet(undefined);
+  const hasResults = countVideos(raceCounts) > 0;
 
   function deleteProject() {
     // Leaving first keeps the not-found state off the screen.
@@ -51,6 +55,14 @@ export function ProjectMenu({ summary, onImport }: { summary: ProjectSummary; on
             icon: FileUp,
             testID: 'menu-open-import',
             onSelect: onImport,
+          },
+          {
+            label: t('projects.detail.exportCsv'),
+            description: hasResults ? undefined : t('projects.detail.noResults'),
+            icon: FileSpreadsheet,
+            isDisabled: !hasResults,
+            testID: 'export-csv',
+            onSelect: exportCsv,
           },
           {
             label: t('projects.delete'),

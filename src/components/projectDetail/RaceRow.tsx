@@ -55,9 +55,8 @@ export const RaceRow = memo(function RaceRow({ race, isFirst, isLast, onOpenMenu
         testID="race-row"
       >
         <View style={styles.texts}>
-          <AppText variant="bodyStrong" numberOfLines={2}>
-            {race.eventName}
-          </AppText>
+          {/* Never truncated: the heat number at its end tells the rows of a group apart. */}
+          <AppText variant="bodyStrong">{race.eventName}</AppText>
           {hasWinner ? (
             <WinnerLine names={summaryText} timeText={summary.timeText} />
           ) : (

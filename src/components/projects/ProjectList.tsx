@@ -25,6 +25,8 @@ export function ProjectList({ summaries, savedProject, onOpenMenu, onDelete }: P
   const listRef = useRef<FlashListRef<ProjectSummary>>(null);
 
   const scrollToProject = useEffectEvent(({ id }: Project) => {
+    // The first project mounts the list, which cannot scroll before its first layout.
+    if (summaries.length === 1) return;
     const index = summaries.findIndex(({ project }) => project.id === id);
     void listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
   });

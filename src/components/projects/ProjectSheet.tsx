@@ -9,6 +9,7 @@ import { TextField } from '@/components/TextField';
 import { useAppStores } from '@/hooks/useAppStores';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { convertTimestampToDate } from '@/i18n/dates';
+import { formatTextError } from '@/i18n/formatTextError';
 import { MAX_NAME_LENGTH, MAX_VENUE_LENGTH } from '@/logic/constants';
 import {
   convertFormToDetails,
@@ -87,7 +88,7 @@ export function ProjectSheet({ project, onSaved, onDismissed }: ProjectSheetProp
         placeholder={t('projects.form.namePlaceholder')}
         value={form.name}
         onChangeText={(name) => setForm((current) => ({ ...current, name }))}
-        errorMessage={nameError && t(`common.textError.${nameError}`, { maxLength: MAX_NAME_LENGTH })}
+        errorMessage={formatTextError(nameError, MAX_NAME_LENGTH, t)}
         autoFocus={!project}
         autoCapitalize="words"
         returnKeyType="next"
@@ -101,7 +102,7 @@ export function ProjectSheet({ project, onSaved, onDismissed }: ProjectSheetProp
         placeholder={t('projects.form.venuePlaceholder')}
         value={form.venue}
         onChangeText={(venue) => setForm((current) => ({ ...current, venue }))}
-        errorMessage={errors.venue && t(`common.textError.${errors.venue}`, { maxLength: MAX_VENUE_LENGTH })}
+        errorMessage={formatTextError(errors.venue, MAX_VENUE_LENGTH, t)}
         autoCapitalize="words"
         returnKeyType="done"
         testID="project-venue"
