@@ -1,6 +1,6 @@
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
-import * as z from 'zod/mini';
+import { z } from 'zod';
 
 // Checks the output of `npm run build:native`.
 const OUTPUT_DIRECTORY = 'dist/native';

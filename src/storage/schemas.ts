@@ -1,4 +1,5 @@
-import * as z from 'zod/mini';
+// Metro does not tree-shake, and zod's v4 entry points would add 0.5 MB of locales and converters to each bundle.
+import { z } from 'zod/v3';
 
 import {
   APPEARANCES,
@@ -12,25 +13,28 @@ import {
   REPLAY_SECONDS_RANGE,
   START_METHODS,
 } from '@/logic/constants';
-import type { Project, RaceRecord, Settings } from '@/logic/types';
+import type { FrameRate, Project, RaceRecord, Settings } from '@/logic/types';
 
 export const SCHEMA_VERSION = 1;
 
+/** JSON would store an infinite number as null, which the next launch could not parse. */
+const finiteNumber = z.number().finite();
+
 function createIntegerSchema({ min, max }: Range) {
-  return z.int().check(z.gte(min), z.lte(max));
+  return finiteNumber.int().min(min).max(max);
 }
 
 const schemaVersion = z.literal(SCHEMA_VERSION);
 const lane = createIntegerSchema(LANE_RANGE);
 const lineWidth = createIntegerSchema(LINE_WIDTH_RANGE);
-const rate = z.number().check(z.positive());
-const zoom = z.optional(z.number());
-const framePosition = { frameIndex: z.number(), timeTicks: z.number(), timeMs: z.number() };
+const rate = finiteNumber.positive();
+const zoom = z.optional(finiteNumber);
+const framePosition = { frameIndex: finiteNumber, timeTicks: finiteNumber, timeMs: finiteNumber };
 const finishLine = z.object({
-  x1: z.number(),
-  y1: z.number(),
-  x2: z.number(),
-  y2: z.number(),
+  x1: finiteNumber,
+  y1: finiteNumber,
+  x2: finiteNumber,
+  y2: finiteNumber,
   widthPx: lineWidth,
 });
 
@@ -49,10 +53,10 @@ const project = z.object({
   id: z.string(),
   name: z.string(),
   venue: z.optional(z.string()),
-  date: z.iso.date(),
-  createdAt: z.number(),
-  updatedAt: z.number(),
-  deletedAt: z.optional(z.number()),
+  date: z.string().date(),
+  createdAt: finiteNumber,
+  updatedAt: finiteNumber,
+  deletedAt: z.optional(finiteNumber),
 });
 
 const raceBase = {
@@ -60,14 +64,14 @@ const raceBase = {
   projectId: z.string(),
   eventName: z.string(),
   laneCount: lane,
-  requestedFps: z.literal(FRAME_RATES),
+  requestedFps: z.custom<FrameRate>((value) => FRAME_RATES.some((fps) => fps === value)),
   athletes: z.array(z.object({ lane, name: z.string(), status: z.optional(z.enum(LANE_STATUSES)) })),
-  createdAt: z.number(),
+  createdAt: finiteNumber,
   pendingRecording: z.optional(
-    z.object({ videoUri: z.string(), finishLine, zoom, startOffsetMs: z.optional(z.number()) }),
+    z.object({ videoUri: z.string(), finishLine, zoom, startOffsetMs: z.optional(finiteNumber) }),
   ),
   obsoleteVideoUris: z.optional(z.array(z.string())),
-  deletedAt: z.optional(z.number()),
+  deletedAt: z.optional(finiteNumber),
 };
 
 const draftRace = z.object({ ...raceBase, status: z.literal('draft') });
@@ -75,33 +79,33 @@ const draftRace = z.object({ ...raceBase, status: z.literal('draft') });
 const recordedRace = z.object({
   ...raceBase,
   status: z.enum(['recorded', 'reviewed']),
-  recordedAt: z.number(),
+  recordedAt: finiteNumber,
   videoUri: z.string(),
-  videoWidthPx: z.number(),
-  videoHeightPx: z.number(),
-  durationMs: z.number(),
+  videoWidthPx: finiteNumber,
+  videoHeightPx: finiteNumber,
+  durationMs: finiteNumber,
   fps: rate,
   timescale: rate,
   finishLine,
   zoom,
   startMethod: z.enum(START_METHODS),
-  startFrameIndex: z.number(),
-  startTimeTicks: z.number(),
-  startOffsetMs: z.number(),
+  startFrameIndex: finiteNumber,
+  startTimeTicks: finiteNumber,
+  startOffsetMs: finiteNumber,
   laneMarks: z.array(z.object({ lane, ...framePosition })),
   bookmarks: z.array(z.object({ id: z.string(), label: z.optional(z.string()), ...framePosition })),
   reviewSessions: z.array(
     z.object({
       id: z.string(),
-      openedAt: z.number(),
-      closedAt: z.optional(z.number()),
-      marksChanged: z.number(),
+      openedAt: finiteNumber,
+      closedAt: z.optional(finiteNumber),
+      marksChanged: finiteNumber,
     }),
   ),
 });
 
 /** Parses a stored value, `{ schemaVersion, data }`. */
-export type StoredSchema<Data> = z.ZodMiniType<{ data: Data }>;
+export type StoredSchema<Data> = z.ZodType<{ data: Data }, z.ZodTypeDef, unknown>;
 
 export const storedSettingsSchema: StoredSchema<Settings> = z.object({ schemaVersion, data: settings });
 export const storedProjectSchema: StoredSchema<Project> = z.object({ schemaVersion, data: project });
