@@ -1,8 +1,9 @@
-import { type Page, test } from '@playwright/test';
+import { expect, type Page, test } from '@playwright/test';
 import path from 'node:path';
 
 import { createDefaultSettings } from '@/logic/settings';
 
+import { findAccessibilityProblems, scaleText } from '../support/accessibility';
 import { type PreviewSeed, seedPreview } from '../support/preview';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
@@ -15,8 +16,11 @@ export async function openForScreenshot(page: Page, url: string, seed: PreviewSe
   await page.goto(url);
 }
 
-/** Writes screenshots/<project>/<name>.png. The caller first waits for the state that it captures. */
+/** Writes screenshots/<project>/<name>.png and checks the state's controls. The caller first waits for the state. */
 export async function captureState(page: Page, name: string): Promise<void> {
+  const { project } = test.info();
   await page.waitForTimeout(SETTLE_TIMEOUT_MS);
-  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, test.info().project.name, `${name}.png`) });
+  if (project.metadata.fontScale) await scaleText(page, project.metadata.fontScale);
+  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, project.name, `${name}.png`) });
+  expect.soft(await findAccessibilityProblems(page), `controls of ${name}`).toEqual([]);
 }

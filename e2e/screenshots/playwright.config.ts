@@ -14,6 +14,7 @@ export default defineConfig(previewConfig, {
     { name: 'phone', use: { viewport: PHONE } },
     { name: 'phone-light', use: { viewport: PHONE, colorScheme: 'light' } },
     { name: 'small-german', use: { viewport: SMALL_PHONE, locale: 'de-DE' } },
+    { name: 'large-text', use: { viewport: PHONE, locale: 'es-ES' }, metadata: { fontScale: 1.3 } },
     { name: 'landscape', use: { viewport: LANDSCAPE } },
     { name: 'tablet-light', use: { viewport: { width: 820, height: 1180 }, colorScheme: 'light' } },
   ],
