@@ -17,6 +17,9 @@ function createProject(platform) {
     testMatch: ['**/*.test.{ts,tsx}'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
     moduleNameMapper: {
+      // Metro takes this subpath's source. The worklets plugin misses the callbacks of its CommonJS build.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
       '^@/(.*)$': '<rootDir>/src/$1',
       '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     },

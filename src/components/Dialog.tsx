@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsWindowShort } from '@/hooks/useIsWindowShort';
 import { useSheetSelection } from '@/hooks/useSheetSelection';
 import type { ColorName } from '@/theme/colors';
 import { SPACING } from '@/theme/metrics';
@@ -39,6 +40,7 @@ export function Dialog({
   onDismissed,
 }: DialogProps) {
   const { t } = useTranslation();
+  const isWindowShort = useIsWindowShort();
   const { selectAction, runSelectedAction } = useSheetSelection(onClose);
 
   function handleDismissed() {
@@ -69,7 +71,7 @@ export function Dialog({
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} onDismissed={handleDismissed} footer={buttons}>
-      <IconMedallion icon={icon} color={color} iconSize={24} />
+      {!isWindowShort && <IconMedallion icon={icon} color={color} iconSize={24} />}
       <View style={styles.texts}>
         <AppText variant="heading" role="heading" style={styles.centered}>
           {title}

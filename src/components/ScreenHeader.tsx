@@ -1,15 +1,17 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { SPACING } from '@/theme/metrics';
+import { MAX_CONTENT_WIDTH, SPACING } from '@/theme/metrics';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
-/** A longer title takes the smaller size, so that more of it fits. */
-const MAX_LARGE_TITLE_LENGTH = 18;
+/** Estimates for deciding whether a title fits at the large size. */
+const LARGE_CHARACTER_WIDTH = 14;
+const BUTTONS_WIDTH = 130;
+const MAX_TITLE_SCALE = 1.15;
 
 interface ScreenHeaderProps {
   title: string;
@@ -21,6 +23,9 @@ interface ScreenHeaderProps {
 
 export function ScreenHeader({ title, subtitle, onBack, children }: ScreenHeaderProps) {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const largeTitleWidth = title.length * LARGE_CHARACTER_WIDTH * Math.min(fontScale, MAX_TITLE_SCALE);
+  const isTitleLong = largeTitleWidth > Math.min(width, MAX_CONTENT_WIDTH) - BUTTONS_WIDTH;
   return (
     <View style={styles.header}>
       <IconButton
@@ -32,10 +37,10 @@ export function ScreenHeader({ title, subtitle, onBack, children }: ScreenHeader
       />
       <View style={styles.titles}>
         <AppText
-          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+          variant={isTitleLong ? 'heading' : 'title'}
           role="heading"
           numberOfLines={1}
-          maxFontSizeMultiplier={1.15}
+          maxFontSizeMultiplier={MAX_TITLE_SCALE}
         >
           {title}
         </AppText>

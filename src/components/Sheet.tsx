@@ -14,6 +14,8 @@ import {
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
+import { useIsWindowShort } from '@/hooks/useIsWindowShort';
 import { BACKDROP_COLOR } from '@/theme/colors';
 import { createThemedStyles } from '@/theme/ColorSchemeContext';
 import { SPACING } from '@/theme/metrics';
@@ -47,6 +49,10 @@ export function Sheet({ isOpen, title, onClose, onDismissed, footer, children }:
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const isWindowShort = useIsWindowShort();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  // Above a landscape keyboard there is room for one field and the footer only.
+  const isHeaderVisible = title !== undefined && !(isWindowShort && isKeyboardVisible);
   useAndroidDismissal(isOpen, onDismissed);
 
   return (
@@ -73,9 +79,12 @@ export function Sheet({ isOpen, title, onClose, onDismissed, footer, children }:
         />
         <View
           onAccessibilityEscape={onClose}
-          style={[styles.panel, { paddingBottom: Math.max(insets.bottom, SPACING.lg) }]}
+          style={[
+            styles.panel,
+            { paddingBottom: isKeyboardVisible ? SPACING.sm : Math.max(insets.bottom, SPACING.lg) },
+          ]}
         >
-          {title !== undefined && (
+          {isHeaderVisible && (
             <View style={styles.header}>
               <AppText variant="heading" role="heading" numberOfLines={2} style={styles.title}>
                 {title}

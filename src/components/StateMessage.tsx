@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useIsWindowShort } from '@/hooks/useIsWindowShort';
 import { SPACING } from '@/theme/metrics';
 
 import { AppText } from './AppText';
@@ -16,25 +17,27 @@ interface StateMessageProps {
 
 /** An empty, denied or failed state that fills the remaining space. */
 export function StateMessage({ illustration, title, message, children }: StateMessageProps) {
+  const isWindowShort = useIsWindowShort();
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <ScrollView contentContainerStyle={[styles.content, isWindowShort && styles.sideBySide]}>
       {illustration}
-      <View style={styles.texts}>
+      <View style={styles.body}>
         <AppText variant="title" role="heading" style={styles.centered}>
           {title}
         </AppText>
         <AppText color="textSecondary" style={styles.centered}>
           {message}
         </AppText>
+        <View style={styles.actions}>{children}</View>
       </View>
-      <View style={styles.actions}>{children}</View>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 20, padding: SPACING.xl },
-  texts: { maxWidth: 360, gap: SPACING.sm },
+  sideBySide: { flexDirection: 'row', gap: SPACING.xxl, paddingVertical: SPACING.sm },
+  body: { flexShrink: 1, width: '100%', maxWidth: 360, gap: SPACING.sm },
   centered: { textAlign: 'center' },
-  actions: { minWidth: 208, maxWidth: '100%', gap: SPACING.sm },
+  actions: { alignSelf: 'center', minWidth: 208, maxWidth: '100%', gap: SPACING.sm, marginTop: SPACING.md },
 });

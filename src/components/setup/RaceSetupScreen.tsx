@@ -150,6 +150,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  draftButton: { maxWidth: '55%' },
+  draftButton: { maxWidth: '48%' },
   mainButton: { flex: 1 },
 });

@@ -17,7 +17,7 @@ export const setup: Messages['setup'] = {
   moveLane: 'Mover al atleta de la calle {{lane}}',
   moveTitle: 'Mover {{name}} a',
   marksStay: 'Al mover un nombre, la marca de llegada se queda en su calle.',
-  saveDraft: 'Guardar borrador',
+  saveDraft: 'Borrador',
   continue: 'Continuar',
   saveChanges: 'Guardar cambios',
   removeMarks: {
