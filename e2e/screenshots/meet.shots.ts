@@ -3,8 +3,9 @@ import { expect, type Page, test } from '@playwright/test';
 import type { RaceRecord } from '@/logic/types';
 
 import { buildDraftRace, buildLaneMarks, buildProject, buildRaceRecord } from '../../test/builders';
+import { getStartListPath } from '../../test/startLists';
 import { getByTestId } from '../support/preview';
-import { chooseStartListFile, getStartListPath, IMPORT_URL, pasteStartList } from '../support/startList';
+import { chooseStartListFile, IMPORT_URL, pasteStartList } from '../support/startList';
 
 import { captureState, openForScreenshot } from './capture';
 
@@ -31,7 +32,11 @@ const HEATS: RaceRecord[] = [
     laneMarks: buildLaneMarks({ 1: 612, 2: 640, 3: 605 }),
   }),
   buildRaceRecord({ id: 'race-3', eventName: '100m Heat 3', laneMarks: buildLaneMarks({ 1: 600 }) }),
-  buildDraftRace({ id: 'race-4', eventName: '100m Heat 4', athletes: buildAthletes('Ruby Walsh', 'Yara Azis', 'Tess Cole') }),
+  buildDraftRace({
+    id: 'race-4',
+    eventName: '100m Heat 4',
+    athletes: buildAthletes('Ruby Walsh', 'Yara Azis', 'Tess Cole'),
+  }),
 ];
 
 async function capturePreview(page: Page, name: string): Promise<void> {
@@ -66,7 +71,10 @@ test('import preview with row errors', async ({ page }) => {
 
 test('import preview of a corrected list', async ({ page }) => {
   await openForScreenshot(page, IMPORT_URL, { races: HEATS });
-  await pasteStartList(page, '100m Heat 1\t1\tIsla Novak\n100m Heat 4\t1\tRuby Walsh\n100m Heat 4\t2\tYara Aziz');
+  await pasteStartList(
+    page,
+    '100m Heat 1\t1\tIsla Novak\n100m Heat 4\t1\tRuby Walsh\n100m Heat 4\t2\tYara Aziz',
+  );
   await capturePreview(page, 'import-corrected');
 });
 

@@ -1,13 +1,8 @@
 import type { Page } from '@playwright/test';
-import path from 'node:path';
 
 import { getByTestId } from './preview';
 
 export const IMPORT_URL = '/projects/project-1/import';
-
-export function getStartListPath(fileName: string): string {
-  return path.resolve(__dirname, '../../test/fixtures/start-lists', fileName);
-}
 
 /** `file` is a path, or the text of a CSV file. */
 export async function chooseStartListFile(page: Page, file: string | { text: string }): Promise<void> {
@@ -16,7 +11,9 @@ export async function chooseStartListFile(page: Page, file: string | { text: str
   await (
     await fileChooser
   ).setFiles(
-    typeof file === 'string' ? file : { name: 'entries.csv', mimeType: 'text/csv', buffer: Buffer.from(file.text) },
+    typeof file === 'string'
+      ? file
+      : { name: 'entries.csv', mimeType: 'text/csv', buffer: Buffer.from(file.text) },
   );
 }
 

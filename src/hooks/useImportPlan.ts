@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createNewRaceForm } from '@/logic/raceForm';
-import { planImport, type PlannedRace } from '@/logic/startList/planImport';
+import { planImport, type PlannedRace, requiresWrite } from '@/logic/startList/planImport';
 import type { StartList } from '@/logic/startList/types';
 import { importStartList } from '@/store/importStartList';
 
@@ -26,7 +26,7 @@ export function useImportPlan(projectId: string, startList: StartList, onImporte
     () => confirmedPlan ?? planImport(startList.races, projectRaces),
     [confirmedPlan, startList, projectRaces],
   );
-  const writeCount = plan.filter(({ action }) => action === 'create' || action === 'update').length;
+  const writeCount = plan.filter(requiresWrite).length;
 
   async function writePlan(): Promise<void> {
     setConfirmedPlan(plan);

@@ -19,10 +19,10 @@ interface CsvOptions {
 const BYTE_ORDER_MARK = '\ufeff';
 const ANY_DELIMITER = /[,;\t]/;
 /** Also matches after a delimiter, where a spreadsheet in another locale would start a new cell. */
-const FORMULA_START = /(^|[,;\t\r\n])(?=[\s"]*[=+\-@＝＋－＠])/g;
+const FORMULA_START = /(?<=^|[,;\t\r\n])(?=[\s"]*[=+\-@＝＋－＠])/g;
 
 function escapeFormulas(cell: string): string {
-  return cell.replace(FORMULA_START, "$1'");
+  return cell.replace(FORMULA_START, "'");
 }
 
 function hasDecimalComma(localeTag: string): boolean {

@@ -66,9 +66,13 @@ function RankingHeader({ rows, unrankedHeats }: OverallRanking) {
     <View style={styles.header}>
       <TotalsCard
         totals={[
-          { label: t('meet.ranking.totals.finishers'), value: rows.length },
-          { label: t('meet.ranking.totals.heats'), value: rankedHeats.length },
-          { label: t('meet.ranking.totals.reviewed'), value: reviewedCount, color: 'success' },
+          { label: t('meet.ranking.totals.finishers', { count: rows.length }), value: rows.length },
+          { label: t('meet.ranking.totals.heats', { count: rankedHeats.length }), value: rankedHeats.length },
+          {
+            label: t('meet.ranking.totals.reviewed', { count: reviewedCount }),
+            value: reviewedCount,
+            color: 'success',
+          },
         ]}
       />
       {cautions.length > 0 && <Notice icon={Flag} color="info" message={cautions.join(' ')} />}

@@ -2,7 +2,7 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, type TextInput, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, type TextInput, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -15,8 +15,12 @@ import { ChooseFileButton } from './ChooseFileButton';
 import { ExampleTable } from './ExampleTable';
 import { Notice } from './Notice';
 
+/** In a lower window, the example would push both inputs out of view. */
+const MIN_EXAMPLE_WINDOW_HEIGHT = 560;
+
 export function StartListForm({ input }: { input: StartListInput }) {
   const { t } = useTranslation();
+  const { height: windowHeight } = useWindowDimensions();
   const scrollViewRef = useRef<ScrollView>(null);
   const pasteFieldRef = useRef<TextInput>(null);
 
@@ -40,7 +44,7 @@ export function StartListForm({ input }: { input: StartListInput }) {
       >
         <View style={styles.example}>
           <AppText color="textSecondary">{t('meet.import.introduction')}</AppText>
-          <ExampleTable />
+          {windowHeight >= MIN_EXAMPLE_WINDOW_HEIGHT && <ExampleTable />}
           <AppText variant="caption" color="textSecondary">
             {t('meet.import.columnOrder')}
           </AppText>

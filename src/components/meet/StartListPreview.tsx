@@ -11,14 +11,14 @@ import { Button } from '@/components/Button';
 import { SectionLabel } from '@/components/SectionLabel';
 import { FrameRateField } from '@/components/setup/FrameRateField';
 import { useImportPlan } from '@/hooks/useImportPlan';
-import type { PlannedRace } from '@/logic/startList/planImport';
+import { type PlannedRace, requiresWrite } from '@/logic/startList/planImport';
 import type { RowError, StartList } from '@/logic/startList/types';
 import { SPACING } from '@/theme/metrics';
 
 import { Notice } from './Notice';
 import { PlannedRaceCard } from './PlannedRaceCard';
 import { RowErrorView } from './RowErrorView';
-import { TotalsCard } from './TotalsCard';
+import { StartListSummary } from './StartListSummary';
 
 type ListItem = { key: string } & (
   | { type: 'heading'; section: 'errors' | 'races' }
@@ -27,7 +27,7 @@ type ListItem = { key: string } & (
   | { type: 'race'; plannedRace: PlannedRace }
 );
 
-/** Errors come first, so that they are seen before the import is confirmed. */
+/** Errors come first and skipped races last, so that a long list hides nothing that the import changes. */
 function createListItems(rowErrors: readonly RowError[], plan: readonly PlannedRace[]): ListItem[] {
   const items: ListItem[] = [];
   if (rowErrors.length > 0) items.push({ key: 'errors', type: 'heading', section: 'errors' });
@@ -37,30 +37,11 @@ function createListItems(rowErrors: readonly RowError[], plan: readonly PlannedR
   });
   if (plan.some(({ action }) => action === 'create')) items.push({ key: 'frameRate', type: 'frameRate' });
   if (plan.length > 0) items.push({ key: 'races', type: 'heading', section: 'races' });
-  plan.forEach((plannedRace, index) => items.push({ key: `race:${index}`, type: 'race', plannedRace }));
-  return items;
-}
-
-function StartListSummary({ startList: { races, rowErrors, ignoredTexts } }: { startList: StartList }) {
-  const { t } = useTranslation();
-  const athleteCount = races.reduce((count, { athletes }) => count + athletes.length, 0);
-  const errorColor = rowErrors.length > 0 ? 'danger' : 'success';
-  return (
-    <View style={styles.summary}>
-      <TotalsCard
-        totals={[
-          { label: t('meet.import.totals.races'), value: races.length },
-          { label: t('meet.import.totals.athletes'), value: athleteCount },
-          { label: t('meet.import.totals.errors'), value: rowErrors.length, color: errorColor },
-        ]}
-      />
-      {ignoredTexts.length > 0 && (
-        <AppText variant="caption" color="textSecondary" numberOfLines={4}>
-          {t('meet.import.ignored', { texts: ignoredTexts.join(' · ') })}
-        </AppText>
-      )}
-    </View>
+  const writesFirst = [...plan.filter(requiresWrite), ...plan.filter((race) => !requiresWrite(race))];
+  writesFirst.forEach((plannedRace, index) =>
+    items.push({ key: `race:${index}`, type: 'race', plannedRace }),
   );
+  return items;
 }
 
 interface StartListPreviewProps {
@@ -109,7 +90,10 @@ export function StartListPreview({ projectId, startList, onChangeList, onImporte
         keyExtractor={({ key }) => key}
         getItemType={({ type }) => type}
         renderItem={renderItem}
-        ListHeaderComponent={<StartListSummary startList={startList} />}
+        ListHeaderComponent={
+          <StartListSummary startList={startList} skippedCount={plan.length - writeCount} />
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
       />
       <View style={styles.footer}>
@@ -148,7 +132,6 @@ export function StartListPreview({ projectId, startList, onChangeList, onImporte
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
-  summary: { gap: SPACING.sm },
   heading: { gap: SPACING.xs, paddingTop: 20, paddingBottom: SPACING.sm },
   frameRate: { paddingTop: 20 },
   footer: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },

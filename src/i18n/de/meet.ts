@@ -14,7 +14,16 @@ export const meet: Messages['meet'] = {
     showPreview: 'Vorschau',
     fileUnreadable: 'Die Datei ließ sich nicht öffnen. Wähle sie erneut aus oder füge die Liste ein.',
     previewTitle: 'Liste prüfen',
-    totals: { races: 'Rennen', athletes: 'Gemeldet', errors: 'Fehler' },
+    totals: {
+      races_one: 'Rennen',
+      races_other: 'Rennen',
+      athletes_one: 'Meldung',
+      athletes_other: 'Meldungen',
+      errors_one: 'Fehler',
+      errors_other: 'Fehler',
+    },
+    skipped_one: '{{count}} Rennen ist schon in diesem Projekt und wird übersprungen.',
+    skipped_other: '{{count}} Rennen sind schon in diesem Projekt und werden übersprungen.',
     errorsHeading: 'Ausgelassene Zeilen',
     errorsAdvice: 'Korrigiere sie und importiere die Liste erneut. Kein Rennen wird doppelt angelegt.',
     racesHeading: 'Rennen',
@@ -39,7 +48,7 @@ export const meet: Messages['meet'] = {
     imported_one: '{{count}} Rennen importiert',
     imported_other: '{{count}} Rennen importiert',
     partlySaved:
-      'Nur {{savedCount}} von {{totalCount}} Rennen wurden gespeichert. Prüfe den freien Speicher und importiere dann den Rest.',
+      'Gespeicherte Rennen: {{savedCount}} von {{totalCount}}. Prüfe den freien Speicher und importiere dann den Rest.',
   },
   listError: {
     tooLarge: 'Diese Liste ist größer als 1 MB. Teile sie auf und importiere die Teile einzeln.',
@@ -73,7 +82,14 @@ export const meet: Messages['meet'] = {
   },
   ranking: {
     title: 'Gesamtwertung',
-    totals: { finishers: 'Im Ziel', heats: 'Läufe', reviewed: 'Geprüft' },
+    totals: {
+      finishers_one: 'Im Ziel',
+      finishers_other: 'Im Ziel',
+      heats_one: 'Lauf',
+      heats_other: 'Läufe',
+      reviewed_one: 'Geprüft',
+      reviewed_other: 'Geprüft',
+    },
     notReviewed: 'Ungeprüft',
     provisional: 'Vorläufig: Die Zeiten der gekennzeichneten Läufe sind noch nicht geprüft.',
     tappedStart:

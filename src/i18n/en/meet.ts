@@ -12,7 +12,16 @@ export const meet = {
     showPreview: 'Preview',
     fileUnreadable: 'That file could not be opened. Choose it again, or paste the list.',
     previewTitle: 'Check the list',
-    totals: { races: 'Races', athletes: 'Athletes', errors: 'Errors' },
+    totals: {
+      races_one: 'Race',
+      races_other: 'Races',
+      athletes_one: 'Athlete',
+      athletes_other: 'Athletes',
+      errors_one: 'Error',
+      errors_other: 'Errors',
+    },
+    skipped_one: '{{count}} race is already in this project and will be skipped.',
+    skipped_other: '{{count}} races are already in this project and will be skipped.',
     errorsHeading: 'Rows left out',
     errorsAdvice: 'Correct them and import the list again. No race is added twice.',
     racesHeading: 'Races',
@@ -31,8 +40,7 @@ export const meet = {
     nothingToImport: 'There is nothing new to import.',
     imported_one: '{{count}} race imported',
     imported_other: '{{count}} races imported',
-    partlySaved:
-      'Only {{savedCount}} of {{totalCount}} races were saved. Check the free space, then import the rest.',
+    partlySaved: 'Races saved: {{savedCount}} of {{totalCount}}. Check the free space, then import the rest.',
   },
   listError: {
     tooLarge: 'This list is larger than 1 MB. Split it and import each part.',
@@ -65,7 +73,14 @@ export const meet = {
   },
   ranking: {
     title: 'Overall ranking',
-    totals: { finishers: 'Finishers', heats: 'Heats ranked', reviewed: 'Reviewed' },
+    totals: {
+      finishers_one: 'Finisher',
+      finishers_other: 'Finishers',
+      heats_one: 'Heat ranked',
+      heats_other: 'Heats ranked',
+      reviewed_one: 'Reviewed',
+      reviewed_other: 'Reviewed',
+    },
     notReviewed: 'Not reviewed',
     provisional: 'Provisional: the times from flagged heats have not been reviewed.',
     tappedStart: 'Some starts were tapped by hand, so close times from different heats are approximate.',

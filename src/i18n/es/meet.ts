@@ -14,7 +14,16 @@ export const meet: Messages['meet'] = {
     showPreview: 'Vista previa',
     fileUnreadable: 'No se pudo abrir ese archivo. Elígelo de nuevo o pega la lista.',
     previewTitle: 'Revisa la lista',
-    totals: { races: 'Carreras', athletes: 'Atletas', errors: 'Errores' },
+    totals: {
+      races_one: 'Carrera',
+      races_other: 'Carreras',
+      athletes_one: 'Atleta',
+      athletes_other: 'Atletas',
+      errors_one: 'Error',
+      errors_other: 'Errores',
+    },
+    skipped_one: '{{count}} carrera ya está en este proyecto y se omitirá.',
+    skipped_other: '{{count}} carreras ya están en este proyecto y se omitirán.',
     errorsHeading: 'Filas excluidas',
     errorsAdvice: 'Corrígelas e importa la lista de nuevo. Ninguna carrera se añade dos veces.',
     racesHeading: 'Carreras',
@@ -34,7 +43,7 @@ export const meet: Messages['meet'] = {
     imported_one: '{{count}} carrera importada',
     imported_other: '{{count}} carreras importadas',
     partlySaved:
-      'Solo se guardaron {{savedCount}} de {{totalCount}} carreras. Comprueba el espacio libre e importa el resto.',
+      'Carreras guardadas: {{savedCount}} de {{totalCount}}. Comprueba el espacio libre e importa el resto.',
   },
   listError: {
     tooLarge: 'Esta lista ocupa más de 1 MB. Divídela e importa cada parte.',
@@ -66,7 +75,14 @@ export const meet: Messages['meet'] = {
   },
   ranking: {
     title: 'Clasificación general',
-    totals: { finishers: 'Llegadas', heats: 'Series', reviewed: 'Revisadas' },
+    totals: {
+      finishers_one: 'Llegada',
+      finishers_other: 'Llegadas',
+      heats_one: 'Serie',
+      heats_other: 'Series',
+      reviewed_one: 'Revisada',
+      reviewed_other: 'Revisadas',
+    },
     notReviewed: 'Sin revisar',
     provisional: 'Provisional: los tiempos de las series señaladas no se han revisado.',
     tappedStart:

@@ -53,7 +53,7 @@ function isHeatColumn(column: Column, laneColumn: Column): boolean {
  */
 export function inferLayout(rows: readonly TableRow[], heatWord: string): ColumnLayout | undefined {
   const [event, second, third, fourth, ...furtherColumns] = collectColumns(rows);
-  if (!event || !second || !third) return undefined;
+  if (!event || !second || !third || isLaneColumn(event)) return undefined;
   const isStray = (column: Column) => column.values.length <= Math.max(1, rows.length * MIN_FILLED_FRACTION);
   if (!furtherColumns.every(isStray)) return undefined;
 

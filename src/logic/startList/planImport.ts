@@ -15,6 +15,10 @@ export type PlannedRace = {
 
 export type ImportAction = PlannedRace['action'];
 
+export function requiresWrite({ action }: PlannedRace): boolean {
+  return action === 'create' || action === 'update';
+}
+
 function fillSkippedLanes(listedAthletes: readonly Athlete[]): Athlete[] {
   const laneCount = Math.max(...listedAthletes.map(({ lane }) => lane));
   return createBlankAthletes(laneCount).map(

@@ -16,26 +16,23 @@ interface SectionedTable {
   ignoredTexts: string[];
 }
 
-export function listFilledCells({ cells }: TableRow): string[] {
+function listFilledCells({ cells }: TableRow): string[] {
   return cells.filter((cell) => cell !== '');
 }
 
 const formatTitle = (row: TableRow) => listFilledCells(row).join(' ');
 
+/** Leading rows with one cell are titles, except that the last may be the subheading that names the event. */
 function splitTableWithoutHeader(rows: TableRow[], heatWord: string): SectionedTable | StartListRejection {
-  const isEntry = (row: TableRow) => listFilledCells(row).length > 1;
-  const firstEntryIndex = rows.findIndex(isEntry);
-  const firstEntry = rows[firstEntryIndex];
-  const layout = inferLayout(rows.filter(isEntry), heatWord);
-  if (!layout || !firstEntry) return { ok: false, error: 'headerNeeded' };
-
-  const titles = rows.slice(0, firstEntryIndex).map(formatTitle);
-  return {
-    ok: true,
-    sections: [{ layout, rows: rows.slice(firstEntryIndex) }],
-    rowErrors: [],
-    ignoredTexts: titles,
-  };
+  const firstEntryIndex = rows.findIndex((row) => listFilledCells(row).length > 1);
+  for (const titleCount of [firstEntryIndex, firstEntryIndex - 1].filter((count) => count >= 0)) {
+    const tableRows = rows.slice(titleCount);
+    const layout = inferLayout(tableRows, heatWord);
+    if (!layout || !tableRows[0]?.cells[layout.eventIndex ?? 0]) continue;
+    const ignoredTexts = rows.slice(0, titleCount).map(formatTitle);
+    return { ok: true, sections: [{ layout, rows: tableRows }], rowErrors: [], ignoredTexts };
+  }
+  return { ok: false, error: 'headerNeeded' };
 }
 
 /** Finds the columns of each row, and sets the title rows aside. */
