@@ -1,0 +1,10 @@
+
+import { App } from '@/App';
+import { createDeviceServices } from '@/device/deviceServices';
+import { registerRootComponent } from 'expo';
+
+import { createBundledClipCamera } from './bundledClipCamera';
+
+const services = { ...createDeviceServices(), camera: createBundledClipCamera(process.env.EXPO_PUBLIC_CLIP) };
+
+registerRootComponent(() => <App services={services} />);
