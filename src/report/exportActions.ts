@@ -1,12 +1,10 @@
+import { getStorageLevel } from '@/logic/recordingStorage';
 import type { Services } from '@/services/services';
 
 import type { FrameImageSource } from './loadFrameImages';
 import { type PrintProgress, printReport } from './printReport';
 import { createReportFileName, type RaceReport } from './raceReport';
 import { buildResultsText } from './resultsText';
-
-/** The space that a temporary copy of a video must leave free for the next recording. */
-const RESERVED_FREE_BYTES = 500e6;
 
 export type ExportProblem = 'pdfFailed' | 'shareFailed' | 'saveFailed' | 'photosDenied' | 'videoMissing';
 export type ExportProgress = PrintProgress | { step: 'preparingPdf' | 'savingVideo' | 'sharingVideo' };
@@ -48,7 +46,10 @@ export async function sharePdf({
   }
 }
 
-export async function shareVideo({ report, services, signal,
+export async function shareVideo({
+  report,
+  services,
+  signal,
   onProgress,
 }: ExportContext): Promise<ExportProblem | undefined> {
   const { videoFiles, shareSheet } = services;
@@ -58,7 +59,7 @@ export async function shareVideo({ report, services, signal,
     if (sizeBytes === null) return 'videoMissing';
     // A readable name needs a copy. On a nearly full phone, the original is shared under its stored name.
     const freeBytes = await videoFiles.getFreeBytes();
-    const hasSpaceForCopy = freeBytes === null || freeBytes - sizeBytes >= RESERVED_FREE_BYTES;
+    const hasSpaceForCopy = freeBytes === null || getStorageLevel(freeBytes - sizeBytes) === 'sufficient';
     const extension = videoUri.slice(videoUri.lastIndexOf('.') + 1);
     onProgress({ step: 'sharingVideo' });
     const fileName = hasSpaceForCopy ? createReportFileName(report, extension) : undefined;

@@ -7,7 +7,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -66,11 +66,14 @@ export function ResultsActions({ project, race, isSidebar }: ResultsActionsProps
     },
   ];
   const toolStyle = isSidebar && styles.sidebarTool;
+  const buttonStyle = !isSidebar && styles.buttonInRow;
+  // The sidebar is too low for both the progress and the tools.
+  const areToolsHidden = isSidebar && progress !== undefined;
 
   return (
     <View style={isSidebar ? styles.sidebar : styles.bar}>
       {progress && <ExportProgressCard progress={progress} onCancel={cancelExport} />}
-      <View style={[styles.tools, isSidebar && styles.sidebarTools]}>
+      <View style={[styles.tools, isSidebar && styles.sidebarTools, areToolsHidden && styles.hidden]}>
         {exportTools.map((tool) => (
           <ToolButton key={tool.testID} {...tool} disabled={isRunning} style={toolStyle} />
         ))}
@@ -84,14 +87,14 @@ export function ResultsActions({ project, race, isSidebar }: ResultsActionsProps
         />
       </View>
       <View style={isSidebar ? styles.buttonColumn : styles.buttonRow}>
-        <MarkReviewedButton race={race} />
+        <MarkReviewedButton race={race} style={buttonStyle} />
         <Button
           label={t('results.actions.nextHeat')}
           variant={race.status === 'reviewed' ? 'primary' : 'secondary'}
           trailingIcon={ArrowRight}
           testID="open-next-heat"
           onPress={() => void openNextHeat()}
-          style={styles.button}
+          style={buttonStyle}
         />
       </View>
       <ShareMenu
@@ -112,7 +115,7 @@ export function ResultsActions({ project, race, isSidebar }: ResultsActionsProps
 }
 
 /** Once the race is reviewed, a label holds the button's position, so that a second tap hits nothing else. */
-function MarkReviewedButton({ race }: { race: RecordedRace }) {
+function MarkReviewedButton({ race, style }: { race: RecordedRace; style: StyleProp<ViewStyle> }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
@@ -126,7 +129,7 @@ function MarkReviewedButton({ race }: { race: RecordedRace }) {
 
   if (race.status === 'reviewed') {
     return (
-      <View accessible aria-live="polite" style={[styles.button, styles.reviewed]} testID="reviewed-label">
+      <View accessible aria-live="polite" style={[styles.reviewed, style]} testID="reviewed-label">
         <CircleCheck size={20} color={colors.success} />
         <AppText variant="bodyStrong" color="success">
           {t('common.status.reviewed')}
@@ -140,7 +143,7 @@ function MarkReviewedButton({ race }: { race: RecordedRace }) {
       icon={Check}
       testID="mark-reviewed"
       onPress={() => void markReviewed()}
-      style={styles.button}
+      style={style}
     />
   );
 }
@@ -164,9 +167,11 @@ const useStyles = createThemedStyles((colors) => ({
   tools: { flexDirection: 'row' },
   sidebarTools: { flexWrap: 'wrap', rowGap: SPACING.xs },
   sidebarTool: { width: '50%' },
+  hidden: { display: 'none' },
   buttonRow: { flexDirection: 'row', gap: SPACING.sm },
   buttonColumn: { gap: SPACING.sm },
-  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.md },
+  // Equal widths, so that Next heat does not move under the finger when the race becomes reviewed.
+  buttonInRow: { flex: 1, paddingHorizontal: SPACING.sm },
   reviewed: {
     minHeight: 52,
     flexDirection: 'row',
