@@ -4,6 +4,7 @@ import type { RaceRecord } from '@/logic/types';
 
 import { getVideoKey } from '../../dev/fakes/videoKeys';
 import { buildDraftRace, buildFinishLine, buildRaceRecord } from '../../test/builders';
+import { startRecording } from '../support/camera';
 import { getByTestId } from '../support/preview';
 
 import { captureState, openForScreenshot } from './capture';
@@ -71,8 +72,7 @@ for (const [name, query, isCameraTipDismissed] of [
 
 test('recording', async ({ page }) => {
   await openCamera(page);
-  await getByTestId(page, 'toggle-recording').click();
-  await expect(getByTestId(page, 'start-race')).toBeEnabled();
+  await startRecording(page);
   await captureState(page, 'camera-recording');
   await getByTestId(page, 'start-race').click();
   await page.waitForFunction(() => (document.querySelector('video')?.currentTime ?? 0) > 9.3);
@@ -81,8 +81,7 @@ test('recording', async ({ page }) => {
 
 test('saving', async ({ page }) => {
   await openCamera(page, 'fail=recorderStop');
-  await getByTestId(page, 'toggle-recording').click();
-  await expect(getByTestId(page, 'start-race')).toBeEnabled();
+  await startRecording(page);
   await getByTestId(page, 'toggle-recording').click();
   await expect(getByTestId(page, 'camera-saving')).toBeVisible();
   await captureState(page, 'camera-saving');
@@ -90,8 +89,7 @@ test('saving', async ({ page }) => {
 
 test('save failed', async ({ page }) => {
   await openCamera(page);
-  await getByTestId(page, 'toggle-recording').click();
-  await expect(getByTestId(page, 'start-race')).toBeEnabled();
+  await startRecording(page);
   await failRaceWrites(page);
   await getByTestId(page, 'toggle-recording').click();
   await expect(getByTestId(page, 'retry-save')).toBeVisible();

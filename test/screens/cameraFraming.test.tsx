@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { StatusBar } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import type { FinishLine, RecordedRace } from '@/logic/types';
@@ -161,4 +162,13 @@ it('shows the tip until it is dismissed once', async () => {
 
   expect(screen.getByRole('button', { name: 'Record' })).toBeOnTheScreen();
   expect(screen.queryByText('Where to stand')).toBeNull();
+});
+
+it('hides the status bar, whose text is dark in the light theme', async () => {
+  await renderCamera(
+    await createSeededServices({ races: [buildDraftRace()], settings: { appearance: 'light' } }),
+  );
+
+  // The last one mounted takes effect.
+  expect(screen.UNSAFE_getAllByType(StatusBar).at(-1)?.props).toMatchObject({ hidden: true });
 });
