@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 
+import { listRecordingUris } from '@/logic/projectSummary';
 import type { RaceRecord } from '@/logic/types';
 import { useServices } from '@/services/ServicesContext';
 import type { VideoFiles } from '@/services/videoFiles';
@@ -7,19 +8,18 @@ import type { VideoFiles } from '@/services/videoFiles';
 /** The phone reads a file's size synchronously, so the event loop gets a turn after this many files. */
 const BATCH_SIZE = 50;
 
-/** A saved video never changes, so each file is read once for the lifetime of `sizesByUri`. */
+/** A finished recording never changes, so each file is read once for the lifetime of `sizesByUri`. */
 async function sumVideoSizes(
   races: readonly RaceRecord[],
   videoFiles: VideoFiles,
   sizesByUri: Map<string, number>,
 ): Promise<number> {
   let totalBytes = 0;
-  for (const race of races) {
-    if (race.status === 'draft') continue;
-    let sizeBytes = sizesByUri.get(race.videoUri);
+  for (const videoUri of races.flatMap(listRecordingUris)) {
+    let sizeBytes = sizesByUri.get(videoUri);
     if (sizeBytes === undefined) {
-      sizeBytes = (await videoFiles.getSizeBytes(race.videoUri)) ?? 0;
-      sizesByUri.set(race.videoUri, sizeBytes);
+      sizeBytes = (await videoFiles.getSizeBytes(videoUri)) ?? 0;
+      sizesByUri.set(videoUri, sizeBytes);
       if (sizesByUri.size % BATCH_SIZE === 0) await new Promise((resolve) => setTimeout(resolve, 0));
     }
     totalBytes += sizeBytes;

@@ -2,6 +2,7 @@ import type { Project, RaceRecord, RaceStatus } from './types';
 
 export interface RaceCounts extends Record<RaceStatus, number> {
   total: number;
+  videos: number;
 }
 
 export interface ProjectSummary {
@@ -9,15 +10,19 @@ export interface ProjectSummary {
   raceCounts: RaceCounts;
 }
 
-export function countRaces(races: readonly RaceRecord[]): RaceCounts {
-  const counts = { draft: 0, recorded: 0, reviewed: 0, total: races.length };
-  for (const race of races) counts[race.status] += 1;
-  return counts;
+/** The race's saved video, and a recording that has not been saved to it yet. */
+export function listRecordingUris(race: RaceRecord): string[] {
+  const savedUris = race.status === 'draft' ? [] : [race.videoUri];
+  return race.pendingRecording ? [...savedUris, race.pendingRecording.videoUri] : savedUris;
 }
 
-/** Every race that is not a draft has one video. */
-export function countVideos({ recorded, reviewed }: RaceCounts): number {
-  return recorded + reviewed;
+export function countRaces(races: readonly RaceRecord[]): RaceCounts {
+  const counts = { draft: 0, recorded: 0, reviewed: 0, total: races.length, videos: 0 };
+  for (const race of races) {
+    counts[race.status] += 1;
+    counts.videos += listRecordingUris(race).length;
+  }
+  return counts;
 }
 
 /** `YYYY-MM-DD` strings sort in date order. */

@@ -13,7 +13,7 @@ import { DeleteProjectDialog } from '@/components/projects/DeleteProjectDialog';
 import { ProjectSheet } from '@/components/projects/ProjectSheet';
 import { useAppStores } from '@/hooks/useAppStores';
 import { useProjectCsvExport } from '@/hooks/useProjectCsvExport';
-import { countVideos, type ProjectSummary } from '@/logic/projectSummary';
+import type { ProjectSummary } from '@/logic/projectSummary';
 
 /** The header's menu button, and the sheets that it leads to. */
 export function ProjectMenu({ summary, onImport }: { summary: ProjectSummary; onImport(): void }) {
@@ -23,7 +23,7 @@ export function ProjectMenu({ summary, onImport }: { summary: ProjectSummary; on
   const { exportCsv } = useProjectCsvExport(project.id);
   const [openSheet, setOpenSheet] = useState<'menu' | 'edit' | 'delete'>();
   const closeSheet = () => setOpenSheet(undefined);
-  const hasResults = countVideos(raceCounts) > 0;
+  const hasResults = raceCounts.total > raceCounts.draft;
 
   function deleteProject() {
     // Leaving first keeps the not-found state off the screen.

@@ -10,6 +10,7 @@ import { ActionMenu, type MenuAction } from '@/components/ActionMenu';
 import { Dialog } from '@/components/Dialog';
 import { getRacePath, openRace } from '@/hooks/navigation';
 import { useAppStores } from '@/hooks/useAppStores';
+import { listRecordingUris } from '@/logic/projectSummary';
 import type { RaceRecord } from '@/logic/types';
 
 interface RaceMenuProps {
@@ -23,6 +24,7 @@ export function RaceMenu({ isOpen, race, onClose }: RaceMenuProps) {
   const { library } = useAppStores();
   const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
   const isDraft = race.status === 'draft';
+  const hasVideo = listRecordingUris(race).length > 0;
 
   const resultsAction: MenuAction = {
     label: t('projects.race.results'),
@@ -56,7 +58,7 @@ export function RaceMenu({ isOpen, race, onClose }: RaceMenuProps) {
         icon={Trash}
         color="danger"
         title={t('projects.deletion.title', { name: race.eventName })}
-        message={t(isDraft ? 'projects.deletion.draftRace' : 'projects.deletion.recordedRace')}
+        message={t(hasVideo ? 'projects.deletion.recordedRace' : 'projects.deletion.draftRace')}
         action={{ label: t('common.delete'), onConfirm: () => library.deleteRace(race.id) }}
         onClose={() => setIsDeleteDialogOpen(false)}
       />

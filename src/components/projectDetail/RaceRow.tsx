@@ -7,6 +7,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
+import { CardSegment } from '@/components/meet/CardSegment';
 import { StatusBadge } from '@/components/StatusBadge';
 import { Touchable } from '@/components/Touchable';
 import { openRace } from '@/hooks/navigation';
@@ -15,11 +16,10 @@ import { formatAthleteName } from '@/i18n/formatAthleteName';
 import { type RaceSummary, summarizeRace } from '@/logic/raceSummary';
 import type { RaceRecord } from '@/logic/types';
 import { createThemedStyles, useColors } from '@/theme/ColorSchemeContext';
-import { RADIUS, SPACING } from '@/theme/metrics';
+import { SPACING } from '@/theme/metrics';
 
 interface RaceRowProps {
   race: RaceRecord;
-  /** The rows of a group together draw one card. */
   isFirst: boolean;
   isLast: boolean;
   onOpenMenu(race: RaceRecord): void;
@@ -47,35 +47,37 @@ export const RaceRow = memo(function RaceRow({ race, isFirst, isLast, onOpenMenu
     : summaryText;
 
   return (
-    <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
-      <Touchable
-        aria-label={`${race.eventName}, ${t(`common.status.${race.status}`)}, ${summaryLabel}`}
-        onPress={() => openRace(race)}
-        style={styles.content}
-        testID="race-row"
-      >
-        <View style={styles.texts}>
-          {/* Never truncated: the heat number at its end tells the rows of a group apart. */}
-          <AppText variant="bodyStrong">{race.eventName}</AppText>
-          {hasWinner ? (
-            <WinnerLine names={summaryText} timeText={summary.timeText} />
-          ) : (
-            <AppText variant="caption" color="textSecondary">
-              {summaryText}
-            </AppText>
-          )}
-        </View>
-        <StatusBadge status={race.status} />
-      </Touchable>
-      <IconButton
-        icon={EllipsisVertical}
-        label={t('projects.actionsFor', { name: race.eventName })}
-        variant="plain"
-        color="textSecondary"
-        onPress={() => onOpenMenu(race)}
-        testID="open-race-menu"
-      />
-    </View>
+    <CardSegment isFirst={isFirst} isLast={isLast}>
+      <View style={[styles.row, !isFirst && styles.divided]}>
+        <Touchable
+          aria-label={`${race.eventName}, ${t(`common.status.${race.status}`)}, ${summaryLabel}`}
+          onPress={() => openRace(race)}
+          style={styles.content}
+          testID="race-row"
+        >
+          <View style={styles.texts}>
+            {/* Never truncated: the heat number at its end tells the rows of a group apart. */}
+            <AppText variant="bodyStrong">{race.eventName}</AppText>
+            {hasWinner ? (
+              <WinnerLine names={summaryText} timeText={summary.timeText} />
+            ) : (
+              <AppText variant="caption" color="textSecondary">
+                {summaryText}
+              </AppText>
+            )}
+          </View>
+          <StatusBadge status={race.status} />
+        </Touchable>
+        <IconButton
+          icon={EllipsisVertical}
+          label={t('projects.actionsFor', { name: race.eventName })}
+          variant="plain"
+          color="textSecondary"
+          onPress={() => onOpenMenu(race)}
+          testID="open-race-menu"
+        />
+      </View>
+    </CardSegment>
   );
 });
 
@@ -99,16 +101,8 @@ function WinnerLine({ names, timeText }: { names: string; timeText: string }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    backgroundColor: colors.surface,
-    borderColor: colors.border,
-    borderWidth: 1,
-    borderTopWidth: 0,
-  },
-  firstRow: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
-  lastRow: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+  row: { flexDirection: 'row', alignItems: 'center', borderTopColor: colors.border },
+  divided: { borderTopWidth: 1 },
   content: {
     flex: 1,
     flexDirection: 'row',

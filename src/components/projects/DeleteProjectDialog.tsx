@@ -3,7 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '@/components/Dialog';
-import { countVideos, type ProjectSummary, type RaceCounts } from '@/logic/projectSummary';
+import type { ProjectSummary, RaceCounts } from '@/logic/projectSummary';
 
 interface DeleteProjectDialogProps {
   isOpen: boolean;
@@ -15,9 +15,8 @@ interface DeleteProjectDialogProps {
 function formatMessage(raceCounts: RaceCounts, t: TFunction): string {
   if (raceCounts.total === 0) return t('projects.deletion.noRaces');
   const races = t('projects.raceCount', { count: raceCounts.total });
-  const videoCount = countVideos(raceCounts);
-  if (videoCount === 0) return t('projects.deletion.races', { races });
-  const videos = t('projects.videoCount', { count: videoCount });
+  if (raceCounts.videos === 0) return t('projects.deletion.races', { races });
+  const videos = t('projects.videoCount', { count: raceCounts.videos });
   return t('projects.deletion.racesAndVideos', { races, videos });
 }
 

@@ -118,7 +118,7 @@ function DayButton({
       aria-selected={isSelected}
       onPress={() => onPress?.(date)}
       style={styles.day}
-      testID={`day-${date.dateString}`}
+      testID={`calendar-day-${date.dateString}`}
     >
       <View style={[styles.circle, state === 'today' && styles.today, isSelected && styles.selected]}>
         <AppText

@@ -36,7 +36,7 @@ export const projects: Messages['projects'] = {
     races: 'Esto elimina también {{races}}. No se puede deshacer.',
     racesAndVideos: 'Esto elimina también {{races}} y {{videos}}. No se puede deshacer.',
     draftRace: 'Esto elimina la carrera y su lista de salida. No se puede deshacer.',
-    recordedRace: 'Esto elimina también su vídeo, sus llegadas y sus marcadores. No se puede deshacer.',
+    recordedRace: 'Esto elimina también su vídeo, sus marcas y sus marcadores. No se puede deshacer.',
   },
   detail: {
     addRace: 'Añadir carrera',
