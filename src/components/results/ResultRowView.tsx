@@ -118,7 +118,13 @@ export function ResultTableHeader({ hasRowControls }: { hasRowControls?: boolean
   return (
     <View aria-hidden style={[styles.header, hasRowControls && styles.headerAboveControls]}>
       {columns.map(({ title, style }) => (
-        <AppText key={title} variant="small" color="textSecondary" maxFontSizeMultiplier={1} style={style}>
+        <AppText
+          key={title}
+          variant="small"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
+          style={style}
+        >
           {title}
         </AppText>
       ))}
@@ -140,7 +146,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   cellsBeforeControl: { paddingRight: 0 },
   rank: { width: 46 },
-  lane: { width: 40 },
+  lane: { width: 44 },
   athlete: { flex: 1, alignItems: 'flex-start', paddingRight: SPACING.sm },
   // Shrunk to its content, a right-to-left name starts in the same column as any other.
   name: { maxWidth: '100%' },
