@@ -6,11 +6,14 @@ import type { StartListRejection, TableRow } from './types';
 
 const DELIMITERS = ['\t', ';', ',', '|'];
 const DELIMITER_SAMPLE_LENGTH = 4096;
+/** Above every valid value. It bounds the cost of a cell that is filled down into thousands of rows. */
+const MAX_CELL_LENGTH = 200;
 /** Zero-width space, word joiner, byte order mark, soft hyphen and direction marks. */
 const INVISIBLE_CHARACTERS = /[\u200b\u2060\ufeff\u00ad\u200e\u200f]/g;
 
 function normalizeCell(cell: string): string {
-  return cell.normalize('NFC').replace(/\s+/g, ' ').trim();
+  const text = cell.normalize('NFC').replace(/\s+/g, ' ').trim();
+  return text.length > MAX_CELL_LENGTH ? `${text.slice(0, MAX_CELL_LENGTH)}…` : text;
 }
 
 function isLaneOrLaneHeader(cell: string): boolean {

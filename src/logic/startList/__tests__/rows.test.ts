@@ -53,6 +53,12 @@ it('counts blank rows in row numbers, and a cell with a line break once', () => 
   expect(parseRows('100m,1,3,"Ana\nSouza"', '', '100m,1,9,Li').rowErrors).toMatchObject([{ rowNumber: 4 }]);
 });
 
+it('truncates an oversized cell, which is still reported as too long', () => {
+  expect(parseRows(`${'W'.repeat(5000)},1,3,Ana`).rowErrors).toMatchObject([
+    { error: 'eventTooLong', cells: [`${'W'.repeat(200)}…`, '1', '3', 'Ana'] },
+  ]);
+});
+
 it('does not fill a heat down into another event', () => {
   expect(listEventNames(parseRows('100m,2,3,Ana', '200m,,3,Li'))).toEqual(['100m Heat 2', '200m']);
 });
