@@ -21,10 +21,7 @@ export function useProjectCsvExport(projectId: string): { exportCsv(): Promise<v
   async function shareCsv(): Promise<void> {
     const project = library.getState().projects.get(projectId);
     const races = selectProjectRaces(library.getState(), projectId);
-    if (!project || races.every(({ status }) => status === 'draft')) {
-      showToast('info', t('meet.csv.nothingToExport'));
-      return;
-    }
+    if (!project) return;
     const { languageCodes, regionCode } = system.getLocale();
     const localeTag = [languageCodes[0] ?? 'en', regionCode].filter(Boolean).join('-');
     try {

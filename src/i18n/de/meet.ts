@@ -121,7 +121,6 @@ export const meet: Messages['meet'] = {
     start: 'Start',
     status: 'Status',
     startMethod: { notSet: 'Nicht gesetzt', tapped: 'Getippt (ungefähr)', frame: 'Auf ein Bild gesetzt' },
-    nothingToExport: 'Es gibt noch keine Ergebnisse. Nimm zuerst ein Rennen auf.',
     failed: 'Die CSV-Datei ließ sich nicht teilen. Prüfe den freien Speicher und versuche es erneut.',
   },
 };

@@ -110,7 +110,6 @@ export const meet = {
     start: 'Start',
     status: 'Status',
     startMethod: { notSet: 'Not set', tapped: 'Tapped (approximate)', frame: 'Set on a frame' },
-    nothingToExport: 'There are no results yet. Record a race first.',
     failed: 'The CSV could not be shared. Check the free space and try again.',
   },
 };

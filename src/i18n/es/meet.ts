@@ -113,7 +113,6 @@ export const meet: Messages['meet'] = {
     start: 'Salida',
     status: 'Estado',
     startMethod: { notSet: 'Sin fijar', tapped: 'A mano (aproximada)', frame: 'Fijada en un fotograma' },
-    nothingToExport: 'Aún no hay resultados. Graba primero una carrera.',
     failed: 'No se pudo compartir el CSV. Comprueba el espacio libre e inténtalo de nuevo.',
   },
 };
