@@ -1,4 +1,4 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Circle, Line, Rect } from 'react-native-svg';
 
 import { getLaneColor } from '@/theme/colors';
@@ -16,17 +16,14 @@ const RUNNERS = [
   { lane: 3, x: 154 },
   { lane: 1, x: 116 },
 ];
-/** In a lower window, such as a phone on its side, the drawing shrinks to keep the button in view. */
-const MIN_FULL_SIZE_WINDOW_HEIGHT = 500;
 
 /** A running track from above, with three runners near the finish line. */
 export function TrackIllustration() {
   const { accentText, accentFill } = useColors();
-  const scale = useWindowDimensions().height < MIN_FULL_SIZE_WINDOW_HEIGHT ? 0.55 : 1;
   const outerEdgeY = HEIGHT - MARGIN;
   return (
     <View aria-hidden>
-      <Svg width={WIDTH * scale} height={HEIGHT * scale} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+      <Svg width={WIDTH} height={HEIGHT}>
         {LANE_EDGE_OPACITIES.map((opacity, index) => {
           const inset = MARGIN + index * LANE_WIDTH;
           return (
