@@ -65,7 +65,12 @@ test('a second tap on Save while the sheet fades stores no second project', asyn
   await page.goto('/');
   await fillNewProject(page, 'Gala');
 
-  await getByTestId(page, 'save-project').dblclick({ delay: 30 });
+  // A fading modal ignores the pointer in a browser, so the clicks are dispatched on the button itself.
+  await getByTestId(page, 'save-project').evaluate(async (button: HTMLElement) => {
+    button.click();
+    while (!document.querySelector('[data-testid="project-row"]')) await new Promise(requestAnimationFrame);
+    button.click();
+  });
 
   await expect(getByTestId(page, 'save-project')).toBeHidden();
   await page.reload();
