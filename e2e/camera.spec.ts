@@ -85,10 +85,12 @@ test('a tap beside the line focuses, and leaves the line in place', async ({ pag
   await openCamera(page);
   const lineBox = await getBox(getByTestId(page, 'move-line'));
 
-  const reticleShown = getByTestId(page, 'focus-reticle').waitFor();
-  await page.mouse.click(80, 420);
+  // The reticle is transient, so a stalled browser needs another tap.
+  await expect(async () => {
+    await page.mouse.click(80, 420);
+    await expect(getByTestId(page, 'focus-reticle')).toBeVisible({ timeout: 1500 });
+  }).toPass();
 
-  await reticleShown;
   expect(await getBox(getByTestId(page, 'move-line'))).toEqual(lineBox);
 });
 

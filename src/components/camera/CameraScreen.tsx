@@ -44,7 +44,13 @@ export function CameraScreen({ race, lineSourceRaceId }: CameraScreenProps) {
   }
   return (
     <>
-      <CameraGate {...{ race, recording, recordingStore, framing }} onClose={closeCamera} />
+      <CameraGate
+        race={race}
+        recording={recording}
+        recordingStore={recordingStore}
+        framing={framing}
+        onClose={closeCamera}
+      />
       <ReRecordDialog isInitiallyOpen={race.status !== 'draft'} onCancel={closeCamera} />
     </>
   );

@@ -77,6 +77,7 @@ export function Viewfinder({
   const { viewSize = { width: windowSize.width, height: windowSize.height }, onLayout } = useViewSize();
 
   const frameRect = fitFrameInView(frameSize ?? viewSize, viewSize, 'cover');
+  const orientation = getOrientation(viewSize);
   const viewport = { frameRect, viewSize };
   const session = status.kind === 'ready' ? status.session : undefined;
   const isIdle = recording.phase === 'idle';
@@ -139,14 +140,22 @@ export function Viewfinder({
   };
   const recorder = recording.phase === 'recording' ? recording.recorder : undefined;
   const startOffsetMs = 'pending' in recording ? recording.pending.startOffsetMs : undefined;
+  const raceClock = startOffsetMs !== undefined && (
+    <RaceClock recorder={recorder} startOffsetMs={startOffsetMs} />
+  );
+  // The race clock replaces Start, except in portrait, where it would cover the line.
   const recordingControls = !isSaving && {
     top: (
       <>
         <RecordingTimer recorder={recorder} />
-        {startOffsetMs !== undefined && <RaceClock recorder={recorder} startOffsetMs={startOffsetMs} />}
+        {orientation === 'portrait' && raceClock}
       </>
     ),
-    bottom: startOffsetMs === undefined && <StartButton recorder={recorder} onStart={markRaceStart} />,
+    bottom: raceClock ? (
+      orientation === 'landscape' && raceClock
+    ) : (
+      <StartButton recorder={recorder} onStart={markRaceStart} />
+    ),
   };
 
   return (
@@ -162,10 +171,18 @@ export function Viewfinder({
         >
           <camera.Preview fps={fps} isAudioEnabled={hasAudio} zoom={zoom} onStatusChange={setStatus} />
         </View>
-        {frameSize && isIdle && <FramingLayer {...{ finishLine, viewport, session, zoom, framing }} />}
+        {frameSize && isIdle && (
+          <FramingLayer
+            finishLine={finishLine}
+            viewport={viewport}
+            session={session}
+            zoom={zoom}
+            framing={framing}
+          />
+        )}
         {!isIdle && <LockedLine finishLine={finishLine} frameRect={frameRect} />}
         <ControlLayout
-          orientation={getOrientation(viewSize)}
+          orientation={orientation}
           isRecording={!isIdle}
           recordButton={recordButton}
           {...(isIdle ? setupControls : recordingControls)}
