@@ -30,7 +30,7 @@ export async function createPreviewServices(parameters: PreviewParameters): Prom
     shareSheet: createFakeShareSheet(context),
     photoLibrary: createFakePhotoLibrary(context),
     filePicker: createFakeFilePicker(context),
-    system: createFakeSystem(),
+    system: createFakeSystem(parameters),
     getTimestampMs: Date.now,
     createId: randomUUID,
   };

@@ -1,9 +1,10 @@
 import type { SystemService } from '@/services/system';
 
 import { version } from '../../package.json';
+import type { PreviewParameters } from '../previewParameters';
 
 /** A hidden tab counts as backgrounding. A browser has no orientation lock or haptics to drive. */
-export function createFakeSystem(): SystemService {
+export function createFakeSystem({ failures }: PreviewParameters): SystemService {
   return {
     subscribeToAppState(listener) {
       const notifyListener = () => listener(document.hidden ? 'background' : 'active');
@@ -19,6 +20,10 @@ export function createFakeSystem(): SystemService {
       languageCodes: navigator.languages.map((tag) => new Intl.Locale(tag).language),
       regionCode: new Intl.Locale(navigator.language).region ?? null,
     }),
-    getAppVersion: () => version,
+    getAppVersion() {
+      // Settings calls this while it renders, so the failure reaches the error boundary.
+      if (failures.has('render')) throw new Error('Injected render failure');
+      return version;
+    },
   };
 }

@@ -36,3 +36,9 @@ test('not found', async ({ page }) => {
   await expect(getByTestId(page, 'go-to-projects')).toBeVisible();
   await captureState(page, 'app-not-found');
 });
+
+test('unexpected error', async ({ page }) => {
+  await openForScreenshot(page, '/settings?fail=render');
+  await expect(getByTestId(page, 'retry-render')).toBeVisible();
+  await captureState(page, 'app-unexpected-error');
+});

@@ -46,7 +46,10 @@ function splitIntoSecondsAndFrames({ ticks, timescale, fps }: ElapsedTime): {
 
 /** `10.05`, `1:05.05` or `10 s + 12 f`. A time before the start has a leading minus sign. */
 export function formatRaceTime(time: ElapsedTime, precision: Precision): string {
-  if (time.ticks < 0) return `−${formatRaceTime({ ...time, ticks: -time.ticks }, precision)}`;
+  if (time.ticks < 0) {
+    const magnitudeText = formatRaceTime({ ...time, ticks: -time.ticks }, precision);
+    return precision === 'frame' ? `−(${magnitudeText})` : `−${magnitudeText}`;
+  }
   if (precision === 'hundredth') return formatHundredths(getHundredths(time));
   const { seconds, frames } = splitIntoSecondsAndFrames(time);
   return `${seconds} s + ${frames} f`;

@@ -1,5 +1,4 @@
 import type { ErrorBoundaryProps } from 'expo-router';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +7,7 @@ import { IconMedallion } from '@/components/IconMedallion';
 import { Screen } from '@/components/Screen';
 import { StateMessage } from '@/components/StateMessage';
 
+/** `retry` remounts the root navigator, which then starts on Projects. */
 export function UnexpectedErrorScreen({ retry }: ErrorBoundaryProps) {
   const { t } = useTranslation();
   return (
@@ -17,7 +17,7 @@ export function UnexpectedErrorScreen({ retry }: ErrorBoundaryProps) {
         title={t('launch.unexpectedError.title')}
         message={t('launch.unexpectedError.message')}
       >
-        <Button label={t('common.retry')} icon={RotateCw} onPress={retry} testID="retry-render" />
+        <Button label={t('launch.goToProjects')} onPress={retry} testID="retry-render" />
       </StateMessage>
     </Screen>
   );

@@ -75,6 +75,10 @@ describe('at frame precision', () => {
     expect(formatRaceTime(buildElapsedTime(frameCount), 'frame')).toBe(expectedText);
   });
 
+  it('negates both the seconds and the frames of a time before the start', () => {
+    expect(formatRaceTime(buildElapsedTime(-30), 'frame')).toBe('−(0 s + 30 f)');
+  });
+
   it('carries a remainder that rounds to a full second', () => {
     expect(formatRaceTime({ ticks: 599_599, timescale: 60000, fps: 60 }, 'frame')).toBe('10 s + 0 f');
   });
