@@ -1,11 +1,10 @@
-import { type NativeStackNavigationProp, useLocalSearchParams, useNavigation } from 'expo-router';
+import { type NativeStackNavigationProp, useNavigation } from 'expo-router';
 import { useEffect } from 'react';
-import { useStore } from 'zustand';
 
 import { useServices } from '@/services/ServicesContext';
 import type { PlaybackStore } from '@/store/playbackState';
 
-type ReviewNavigation = NativeStackNavigationProp<{ review: { frame?: string } }>;
+type ReviewNavigation = NativeStackNavigationProp<{ review: undefined }>;
 
 /** Pauses when the screen or the app loses focus, and redraws the frame on return. */
 export function usePlaybackFocus(playback: PlaybackStore): void {
@@ -25,17 +24,4 @@ export function usePlaybackFocus(playback: PlaybackStore): void {
     ];
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
   }, [navigation, playback, system]);
-}
-
-/** Shows the frame in the route's `frame` parameter, then clears it, so that the same value can arrive again. */
-export function useFrameParameter(playback: PlaybackStore): void {
-  const { frame } = useLocalSearchParams<{ frame?: string }>();
-  const navigation = useNavigation<ReviewNavigation>();
-  const isReady = useStore(playback, ({ status }) => status === 'ready');
-
-  useEffect(() => {
-    if (frame === undefined || !isReady) return;
-    if (/^\d+$/.test(frame)) playback.moveToFrame(() => Number(frame));
-    navigation.setParams({ frame: undefined });
-  }, [frame, isReady, navigation, playback]);
 }

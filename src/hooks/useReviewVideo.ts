@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { FrameTable } from '@/logic/types';
 import { useServices } from '@/services/ServicesContext';
@@ -32,12 +32,18 @@ async function readVideo(
   }
 }
 
-/** Opens a player for `videoUri`, and releases it on unmount. */
-export function useReviewVideo(videoUri: string): { video: ReviewVideo; reloadVideo(): void } {
+/** Opens a player for `videoUri` on `initialFrameIndex`, and releases it on unmount. */
+export function useReviewVideo(
+  videoUri: string,
+  initialFrameIndex = 0,
+): { video: ReviewVideo; reloadVideo(): void } {
   const { videoFiles, videoPlayer } = useServices();
   const { loadFrameTable } = useAppStores();
   const [video, setVideo] = useState(LOADING);
   const [attemptCount, setAttemptCount] = useState(0);
+  const openPlayback = useEffectEvent((table: FrameTable) =>
+    createPlaybackStore(videoPlayer, videoFiles.resolveUri(videoUri), table, initialFrameIndex),
+  );
 
   useEffect(() => {
     let isCancelled = false;
@@ -46,7 +52,7 @@ export function useReviewVideo(videoUri: string): { video: ReviewVideo; reloadVi
     void readVideo(videoUri, videoFiles, loadFrameTable).then((result) => {
       if (isCancelled) return;
       if (typeof result === 'string') return setVideo({ status: result });
-      const playback = createPlaybackStore(videoPlayer, videoFiles.resolveUri(videoUri), result);
+      const playback = openPlayback(result);
       releasePlayer = playback.releasePlayer;
       playback.subscribe(({ status }, previousState) => {
         if (status === previousState.status) return;
@@ -60,7 +66,7 @@ export function useReviewVideo(videoUri: string): { video: ReviewVideo; reloadVi
       isCancelled = true;
       releasePlayer?.();
     };
-  }, [videoUri, attemptCount, videoFiles, videoPlayer, loadFrameTable]);
+  }, [videoUri, attemptCount, videoFiles, loadFrameTable]);
 
   function reloadVideo(): void {
     setVideo(LOADING);

@@ -15,12 +15,20 @@ import { FLING_DURATION_MS, FRAME_SPACING, getFlingTargetIndex } from '@/logic/r
 import { useServices } from '@/services/ServicesContext';
 import type { PlaybackStore } from '@/store/playbackState';
 
+/** A finger that rests this long before it lifts stays on its frame, whatever velocity is reported. */
+const MAX_REST_MS = 120;
+
 // Momentum is the continuation of a drag, which the system's scroll views also keep under Reduce Motion.
 const FLING_TIMING = {
   duration: FLING_DURATION_MS,
   easing: Easing.out(Easing.cubic),
   reduceMotion: ReduceMotion.Never,
 };
+
+function getClockMs(): number {
+  'worklet';
+  return Date.now();
+}
 
 /** Drags and flings `position` on the UI thread, and tells the store only when the rounded frame changes. */
 export function useScrubberGesture(
@@ -32,6 +40,7 @@ export function useScrubberGesture(
   // The worklets capture these functions, never the store.
   const { scrubToFrame, flingToFrame, endScrub } = playback;
   const isFlinging = useSharedValue(false);
+  const movedAtMs = useSharedValue(0);
 
   function dragToFrame(frameIndex: number): void {
     scrubToFrame(frameIndex);
@@ -59,13 +68,15 @@ export function useScrubberGesture(
       scheduleOnRN(scrubToFrame, Math.round(position.get()));
     })
     .onChange(({ changeX }) => {
+      movedAtMs.set(getClockMs());
       const previousIndex = Math.round(position.get());
       position.set(clampNumber(position.get() - changeX / FRAME_SPACING, 0, lastFrameIndex));
       const frameIndex = Math.round(position.get());
       if (frameIndex !== previousIndex) scheduleOnRN(dragToFrame, frameIndex);
     })
     .onFinalize(({ velocityX }, isSuccessful) => {
-      const targetIndex = getFlingTargetIndex(position.get(), isSuccessful ? velocityX : 0, lastFrameIndex);
+      const isMoving = isSuccessful && getClockMs() - movedAtMs.get() < MAX_REST_MS;
+      const targetIndex = getFlingTargetIndex(position.get(), isMoving ? velocityX : 0, lastFrameIndex);
       if (targetIndex === Math.round(position.get())) {
         scheduleOnRN(endScrub);
         return;

@@ -1,3 +1,4 @@
+import { clampNumber } from './clamp';
 import type { Size } from './frameGeometry';
 
 export interface ReviewLayout {
@@ -25,17 +26,31 @@ const MAX_PICTURE_FRACTION = 0.42;
 const PICTURE_SHRINK_FACTOR = 0.9;
 const MAX_LANES_PER_ROW = 4;
 const MAX_STACKED_CONTROLS_WIDTH = 640;
-const MIN_SIDE_BY_SIDE_HEADER_HEIGHT = 600;
 
-function selectSideBySideLayout({ width, height }: Size, laneCount: number): ReviewLayout {
+const MIN_SIDE_BY_SIDE_HEADER_HEIGHT = 600;
+/** The timeline, the frame scrubber and the vertical padding. */
+const SIDE_BY_SIDE_SCRUBBERS_HEIGHT = 116;
+const SIDE_BY_SIDE_GAPS_WIDTH = 28;
+const MIN_SIDE_CONTROLS_WIDTH = 272;
+const MIN_TALL_CONTROLS_WIDTH = 320;
+const MAX_SIDE_CONTROLS_WIDTH = 372;
+
+/** The controls take the width that the picture cannot use. */
+function selectSideBySideLayout({ width, height }: Size, frameSize: Size, laneCount: number): ReviewLayout {
   const isTall = height >= MIN_SIDE_BY_SIDE_HEADER_HEIGHT;
+  const pictureWidth = ((height - SIDE_BY_SIDE_SCRUBBERS_HEIGHT) * frameSize.width) / frameSize.height;
+  const spareWidth = Math.ceil(width - SIDE_BY_SIDE_GAPS_WIDTH - pictureWidth);
   return {
     isSideBySide: true,
     hasHeader: isTall,
     hasSpeedRow: isTall,
     isCompact: !isTall,
     laneColumnCount: laneCount > MAX_LANES_PER_ROW ? 2 : 1,
-    controlsWidth: width > 1000 ? 340 : 272,
+    controlsWidth: clampNumber(
+      spareWidth,
+      isTall ? MIN_TALL_CONTROLS_WIDTH : MIN_SIDE_CONTROLS_WIDTH,
+      MAX_SIDE_CONTROLS_WIDTH,
+    ),
   };
 }
 
@@ -61,6 +76,6 @@ function selectStackedLayout({ width, height }: Size, frameSize: Size, laneCount
 /** `safeSize` is the window without its safe-area insets. */
 export function selectReviewLayout(safeSize: Size, frameSize: Size, laneCount: number): ReviewLayout {
   return safeSize.width > safeSize.height
-    ? selectSideBySideLayout(safeSize, laneCount)
+    ? selectSideBySideLayout(safeSize, frameSize, laneCount)
     : selectStackedLayout(safeSize, frameSize, laneCount);
 }

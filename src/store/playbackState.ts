@@ -8,7 +8,8 @@ export type PlaybackSpeed = (typeof PLAYBACK_SPEEDS)[number];
 
 export interface PlaybackState {
   status: 'loading' | 'ready' | 'failed' | 'released';
-  mode: 'paused' | 'playing' | 'scrubbing';
+  /** `scrubbing` follows a gesture, and `stepping` a held step button. Both use the player's scrubbing mode. */
+  mode: 'paused' | 'playing' | 'scrubbing' | 'stepping';
   /** The playhead. It follows the player during playback; at any other time the player follows it. */
   frameIndex: number;
   lastFrameIndex: number;
@@ -17,7 +18,7 @@ export interface PlaybackState {
   replayRange?: { startIndex: number; endIndex: number };
 }
 
-/** Every action reaches the player synchronously, and does nothing once the player has failed or is released. */
+/** Every action reaches the player synchronously, and does nothing unless `status` is `ready`. */
 export interface PlaybackStore extends Omit<StoreApi<PlaybackState>, 'setState'> {
   table: FrameTable;
   PictureView: VideoPlayer['PictureView'];
@@ -34,6 +35,9 @@ export interface PlaybackStore extends Omit<StoreApi<PlaybackState>, 'setState'>
   scrubToFrame(frameIndex: number): void;
   /** Continues a scrub with momentum. It is ignored once another action has ended that scrub. */
   flingToFrame(frameIndex: number): void;
+  /** One step of a held button. Separate seeks at that rate would cancel each other and freeze the picture. */
+  repeatStep(direction: 1 | -1): void;
+  /** Ends a scrub or a held step on its last frame. */
   endScrub(): void;
   releasePlayer(): void;
 }

@@ -20,11 +20,12 @@ export function createPlaybackStore(
   service: VideoPlayerService,
   uri: string,
   table: FrameTable,
+  initialFrameIndex: number,
 ): PlaybackStore {
   const { setState, ...store } = createStore<PlaybackState>(() => ({
     status: 'loading',
     mode: 'paused',
-    frameIndex: 0,
+    frameIndex: Math.min(initialFrameIndex, getLastFrameIndex(table)),
     lastFrameIndex: getLastFrameIndex(table),
     speed: 1,
   }));
@@ -42,6 +43,7 @@ export function createPlaybackStore(
 
   const clampToClip = (frameIndex: number) => clampNumber(frameIndex, 0, getState().lastFrameIndex);
   const clampToPlayback = (frameIndex: number) => clampToClip(Math.max(frameIndex, playbackStartIndex));
+  const isPlayerScrubbing = () => getState().mode === 'scrubbing' || getState().mode === 'stepping';
 
   function requireReady<Args extends unknown[]>(action: (...args: Args) => void) {
     return (...args: Args) => {
@@ -52,7 +54,7 @@ export function createPlaybackStore(
   /** Takes the player out of playback or scrubbing, and returns the frame that it has reached. */
   function stopPlayer(): number {
     const { mode, frameIndex } = getState();
-    if (mode === 'scrubbing') player.setScrubbing(false);
+    if (isPlayerScrubbing()) player.setScrubbing(false);
     if (mode !== 'playing') return frameIndex;
     player.pausePlayback();
     return clampToPlayback(seeker.readFrameIndex());
@@ -102,16 +104,16 @@ export function createPlaybackStore(
     else playFromFrame(startIndex, { startIndex, endIndex });
   }
 
-  function scrubToFrame(requestedIndex: number): void {
+  function scrubPlayer(mode: 'scrubbing' | 'stepping', requestedIndex: number): void {
     const frameIndex = clampToClip(requestedIndex);
-    if (getState().mode !== 'scrubbing') {
+    if (getState().mode !== mode) {
       stopPlayer();
       player.setScrubbing(true);
     } else if (frameIndex === getState().frameIndex) {
       return;
     }
     seeker.seekToFrameThrottled(frameIndex);
-    setState({ mode: 'scrubbing', frameIndex, replayRange: undefined });
+    setState({ mode, frameIndex, replayRange: undefined });
   }
 
   // ExoPlayer ignores a seek to its current position, hence the seek to a neighbouring frame first.
@@ -123,8 +125,10 @@ export function createPlaybackStore(
   }
 
   function handleReady(durationSeconds: number): void {
-    seeker.seekToFrame(0);
-    setState({ status: 'ready', lastFrameIndex: findLastPlayableFrameIndex(table, durationSeconds) });
+    const lastFrameIndex = findLastPlayableFrameIndex(table, durationSeconds);
+    const frameIndex = Math.min(getState().frameIndex, lastFrameIndex);
+    seeker.seekToFrame(frameIndex);
+    setState({ status: 'ready', frameIndex, lastFrameIndex });
   }
 
   function handleProgress(timeSeconds: number): void {
@@ -164,12 +168,13 @@ export function createPlaybackStore(
       setState({ speed });
       if (getState().mode === 'playing') runPlayer(speed);
     },
-    scrubToFrame: requireReady(scrubToFrame),
+    scrubToFrame: requireReady((frameIndex) => scrubPlayer('scrubbing', frameIndex)),
     flingToFrame(frameIndex) {
-      if (getState().mode === 'scrubbing') scrubToFrame(frameIndex);
+      if (getState().mode === 'scrubbing') scrubPlayer('scrubbing', frameIndex);
     },
+    repeatStep: requireReady((direction) => scrubPlayer('stepping', getState().frameIndex + direction)),
     endScrub() {
-      if (getState().mode === 'scrubbing') pause();
+      if (isPlayerScrubbing()) pause();
     },
     releasePlayer() {
       seeker.cancelPendingSeek();

@@ -20,7 +20,7 @@ export function FrameSlider({ playback, stepFrameCount, ...viewProps }: FrameSli
   return (
     <View
       accessible
-      role="slider"
+      accessibilityRole="adjustable"
       aria-valuemin={0}
       aria-valuemax={lastFrameIndex}
       aria-valuenow={frameIndex}

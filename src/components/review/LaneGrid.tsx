@@ -6,7 +6,8 @@ import type { RecordedRace } from '@/logic/types';
 import type { PlaybackStore } from '@/store/playbackState';
 import { TOUCH_TARGET_SIZE } from '@/theme/metrics';
 
-import { LaneButton, type LaneButtonSize } from './LaneButton';
+import { LaneButton } from './LaneButton';
+import type { LaneButtonSize } from './LaneButtonFace';
 
 interface LaneGridProps {
   race: RecordedRace;

@@ -24,7 +24,9 @@ export function LineAdjustmentPanel({ widthPx, lineAdjustment }: LineAdjustmentP
           {t('review.adjustLineHint')}
         </AppText>
       </View>
-      <LineWidthControl widthPx={widthPx} onChange={(value) => updateDraft({ widthPx: value })} />
+      <View style={styles.widthControl}>
+        <LineWidthControl widthPx={widthPx} onChange={(value) => updateDraft({ widthPx: value })} />
+      </View>
       <View style={styles.buttons}>
         <Button
           label={t('common.cancel')}
@@ -49,6 +51,7 @@ export function LineAdjustmentPanel({ widthPx, lineAdjustment }: LineAdjustmentP
 const styles = StyleSheet.create({
   panel: { gap: SPACING.md, paddingVertical: SPACING.sm },
   texts: { gap: SPACING.xs, paddingHorizontal: SPACING.xs },
+  widthControl: { alignItems: 'center' },
   buttons: { flexDirection: 'row', gap: SPACING.sm },
   button: { flex: 1 },
 });

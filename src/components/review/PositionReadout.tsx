@@ -12,19 +12,20 @@ import type { PlaybackStore } from '@/store/playbackState';
 import { VIDEO_COLORS } from '@/theme/colors';
 import { ColorSchemeContext } from '@/theme/ColorSchemeContext';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/theme/metrics';
+import type { TextVariant } from '@/theme/typography';
 
 interface ReadoutProps {
   race: RecordedRace;
   playback: PlaybackStore;
 }
 
-function RaceClock({ race, playback, isLarge }: ReadoutProps & { isLarge: boolean }) {
+function RaceClock({ race, playback, variant }: ReadoutProps & { variant: TextVariant }) {
   const precision = useSetting('precision');
   const frameIndex = useStore(playback, (state) => state.frameIndex);
   const elapsed = getElapsedTime(race, getFramePosition(playback.table, frameIndex).timeTicks);
   return (
     <AppText
-      variant={isLarge && precision === 'hundredth' ? 'clock' : 'numberLarge'}
+      variant={variant}
       color={elapsed.ticks < 0 ? 'textSecondary' : 'textPrimary'}
       numberOfLines={1}
       maxFontSizeMultiplier={1}
@@ -57,10 +58,11 @@ export function ReadoutRow({
   children,
   ...props
 }: ReadoutProps & { isCompact: boolean; children: ReactNode }) {
+  const precision = useSetting('precision');
   return (
     <View style={[styles.row, isCompact && styles.compactRow]}>
       <View style={styles.clock}>
-        <RaceClock {...props} isLarge={!isCompact} />
+        <RaceClock {...props} variant={isCompact || precision === 'frame' ? 'numberLarge' : 'clock'} />
       </View>
       <View style={styles.details}>
         <FrameDetails playback={props.playback} />
@@ -71,10 +73,11 @@ export function ReadoutRow({
 }
 
 export function OverlayReadout(props: ReadoutProps) {
+  const precision = useSetting('precision');
   return (
     <ColorSchemeContext value="dark">
       <View style={styles.overlay}>
-        <RaceClock {...props} isLarge={false} />
+        <RaceClock {...props} variant={precision === 'frame' ? 'number' : 'numberLarge'} />
         <View>
           <FrameDetails playback={props.playback} />
         </View>
@@ -98,9 +101,12 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: SPACING.sm,
     bottom: SPACING.sm,
+    // It wraps before it reaches the middle of the picture, where the line usually is.
+    maxWidth: '42%',
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.md,
+    columnGap: SPACING.md,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.field,

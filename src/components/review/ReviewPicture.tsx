@@ -1,7 +1,7 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
-import { type ReactNode, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -19,17 +19,23 @@ import type { PlaybackStore } from '@/store/playbackState';
 import { SPACING } from '@/theme/metrics';
 
 import { PictureButton } from './PictureButton';
+import { SpeedButton } from './SpeedControls';
 
 interface ReviewPictureProps {
   playback: PlaybackStore;
   finishLine: FinishLine;
   lineAdjustment: LineAdjustment;
-  /** Follows the picture's own buttons. */
-  extraButton: ReactNode;
+  /** The readout lies along the bottom of the picture, so the buttons form a column, with the speed button. */
+  hasOverlayControls: boolean;
 }
 
 /** The video with its finish line, filling the parent. The line is drawn unscaled, outside the zoomed view. */
-export function ReviewPicture({ playback, finishLine, lineAdjustment, extraButton }: ReviewPictureProps) {
+export function ReviewPicture({
+  playback,
+  finishLine,
+  lineAdjustment,
+  hasOverlayControls,
+}: ReviewPictureProps) {
   const { t } = useTranslation();
   const { table, PictureView } = playback;
   const { draftLine, updateDraft } = lineAdjustment;
@@ -72,7 +78,7 @@ export function ReviewPicture({ playback, finishLine, lineAdjustment, extraButto
           onChange={updateDraft}
         />
       ) : (
-        <View style={styles.buttons}>
+        <View style={[styles.buttons, hasOverlayControls && styles.buttonColumn]}>
           <PictureButton
             label={t(zoomFactor === 1 ? 'review.zoomIn' : 'review.resetZoom')}
             content={zoomFactor === 1 ? ZoomIn : `${zoomFactor}×`}
@@ -87,7 +93,7 @@ export function ReviewPicture({ playback, finishLine, lineAdjustment, extraButto
             onPress={() => setIsLineHidden(!isLineHidden)}
             testID="toggle-line"
           />
-          {extraButton}
+          {hasOverlayControls && <SpeedButton playback={playback} isOverlay />}
         </View>
       )}
     </>
@@ -96,5 +102,12 @@ export function ReviewPicture({ playback, finishLine, lineAdjustment, extraButto
 
 const styles = StyleSheet.create({
   frame: { position: 'absolute', pointerEvents: 'none' },
-  buttons: { position: 'absolute', right: SPACING.xs, bottom: SPACING.xs / 2, flexDirection: 'row' },
+  buttons: {
+    position: 'absolute',
+    right: SPACING.xs,
+    bottom: SPACING.xs / 2,
+    flexDirection: 'row',
+    pointerEvents: 'box-none',
+  },
+  buttonColumn: { flexDirection: 'column', alignItems: 'flex-end' },
 });

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useBookmarkSheets } from '@/hooks/useBookmarkSheets';
+import { useFrameParameter, useRequestedFrameIndex } from '@/hooks/useFrameParameter';
 import { useLineAdjustment } from '@/hooks/useLineAdjustment';
 import { useReviewLayout } from '@/hooks/useReviewLayout';
 import { useReviewVideo } from '@/hooks/useReviewVideo';
@@ -20,13 +21,14 @@ export function ReviewScreen({ race }: { race: RecordedRace }) {
   const styles = useStyles();
   const layout = useReviewLayout(race);
   const review = useReviewVisit(race.id);
-  const { video, reloadVideo } = useReviewVideo(race.videoUri);
+  const { video, reloadVideo } = useReviewVideo(race.videoUri, useRequestedFrameIndex());
   const lineAdjustment = useLineAdjustment(race);
   const bookmarkSheets = useBookmarkSheets();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const readyPlayback = video.status === 'ready' ? video.playback : undefined;
   const hasHeader = layout.hasHeader || !readyPlayback;
   const isAdjustingLine = readyPlayback !== undefined && lineAdjustment.draftLine !== undefined;
+  useFrameParameter(readyPlayback);
 
   function openMenu(): void {
     readyPlayback?.pauseOnFrame();

@@ -47,6 +47,7 @@ export function ReviewTools({
       <ToolButton
         icon={Timer}
         {...getLabels('setStart')}
+        isActive={race.startMethod === 'notSet'}
         onPress={() => void actions.setStart()}
         testID="set-start"
       />
@@ -60,7 +61,7 @@ export function ReviewTools({
         icon={Repeat}
         {...getLabels('instantReplay')}
         isActive={isReplaying}
-        aria-selected={isReplaying}
+        aria-label={t(isReplaying ? 'review.stopReplay' : 'review.instantReplay')}
         disabled={!canReplay}
         onPress={() => playback.toggleReplay(replaySeconds)}
         testID="instant-replay"

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import type { LineAdjustment } from '@/hooks/useLineAdjustment';
 import { useMarkingActions } from '@/hooks/useMarkingActions';
-import { useFrameParameter, usePlaybackFocus } from '@/hooks/usePlaybackFocus';
+import { usePlaybackFocus } from '@/hooks/usePlaybackFocus';
 import { usePlayheadPosition } from '@/hooks/usePlayheadPosition';
 import { listMarkers } from '@/logic/markers';
 import type { ReviewLayout } from '@/logic/reviewLayout';
@@ -47,7 +47,6 @@ export function ReviewWorkspace(props: ReviewWorkspaceProps) {
   const markers = useMemo(() => listMarkers(race), [race]);
   const { draftLine } = lineAdjustment;
   usePlaybackFocus(playback);
-  useFrameParameter(playback);
 
   const transport = <TransportControls playback={playback} markers={markers} isCompact={isCompact} />;
   const lanes = <LaneGrid race={race} playback={playback} layout={layout} actions={actions} />;
@@ -60,7 +59,7 @@ export function ReviewWorkspace(props: ReviewWorkspaceProps) {
             playback={playback}
             finishLine={race.finishLine}
             lineAdjustment={lineAdjustment}
-            extraButton={!hasHeader && <SpeedButton playback={playback} isOverlay />}
+            hasOverlayControls={!hasHeader}
           />
           {!draftLine && isReady && (
             <>

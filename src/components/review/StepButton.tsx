@@ -28,23 +28,28 @@ export function StepButton({ playback, direction, height }: StepButtonProps) {
   const repeatTimerRef = useRef<ReturnType<typeof setInterval>>(undefined);
   const isForward = direction === 1;
 
-  function stepFrame(): void {
+  function runWithHaptic(movePlayhead: () => void): void {
     const previousIndex = playback.getState().frameIndex;
-    playback.moveToFrame((frameIndex) => frameIndex + direction);
+    movePlayhead();
     if (playback.getState().frameIndex !== previousIndex) system.playHaptic('light');
   }
 
-  function stopRepeating(): void {
-    clearInterval(repeatTimerRef.current);
-  }
+  const stepFrame = () => runWithHaptic(() => playback.moveToFrame((frameIndex) => frameIndex + direction));
+  const repeatStep = () => runWithHaptic(() => playback.repeatStep(direction));
 
   function startRepeating(): void {
-    stopRepeating();
     stepFrame();
-    repeatTimerRef.current = setInterval(stepFrame, REPEAT_INTERVAL_MS);
+    repeatTimerRef.current ??= setInterval(repeatStep, REPEAT_INTERVAL_MS);
   }
 
-  useEffect(() => stopRepeating, []);
+  function stopRepeating(): void {
+    if (repeatTimerRef.current === undefined) return;
+    clearInterval(repeatTimerRef.current);
+    repeatTimerRef.current = undefined;
+    playback.endScrub();
+  }
+
+  useEffect(() => () => clearInterval(repeatTimerRef.current), []);
 
   return (
     <Touchable

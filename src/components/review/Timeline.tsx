@@ -49,7 +49,6 @@ export function Timeline({ playback, position, markers }: TimelineProps) {
     scheduleOnRN(scrubToFrame, frameIndex);
   };
   const gesture = Gesture.Pan()
-    .withTestId('timeline-gesture')
     .minDistance(0)
     .maxPointers(1)
     .onBegin(scrubToTouch)

@@ -45,6 +45,13 @@ export function VideoFaultMessage({ race, fault, onRetry }: VideoFaultMessagePro
       title={t(`review.${fault}.title`)}
       message={`${t(`review.${fault}.message`)} ${consequence}`}
     >
+      {markCount > 0 && (
+        <Button
+          label={t('review.showResults')}
+          onPress={() => router.navigate(getRacePath(race.id, 'results'))}
+          testID="show-kept-results"
+        />
+      )}
       {fault === 'unreadable' && (
         <Button
           label={t('common.retry')}

@@ -2,6 +2,7 @@ import type { Messages } from '../en/messages';
 
 export const review: Messages['review'] = {
   results: 'Ergebnis',
+  showResults: 'Ergebnis ansehen',
   progress: '{{fps}} fps · {{markedCount}}/{{starterCount}} markiert',
   loading: 'Video wird geöffnet …',
   play: 'Abspielen',
@@ -27,6 +28,7 @@ export const review: Messages['review'] = {
     instantReplay: 'Replay',
     undo: 'Rückgängig',
   },
+  stopReplay: 'Wiederholung beenden',
   raceStart: 'Start',
   bookmark: 'Lesezeichen',
   notMarked: 'nicht markiert',
@@ -74,7 +76,7 @@ export const review: Messages['review'] = {
     title: 'Video nicht abspielbar',
     message: 'Die Aufnahme konnte nicht gelesen werden und ist vielleicht beschädigt.',
   },
-  marksKept_one: 'Deine Markierung bleibt erhalten, die Zeit steht im Ergebnis.',
-  marksKept_other: 'Deine {{count}} Markierungen bleiben erhalten, die Zeiten stehen im Ergebnis.',
+  marksKept_one: 'Deine Markierung und ihre Zeit bleiben erhalten.',
+  marksKept_other: 'Deine {{count}} Markierungen und ihre Zeiten bleiben erhalten.',
   detailsKept: 'Das Rennen und seine Namen bleiben erhalten.',
 };

@@ -1,5 +1,6 @@
 export const review = {
   results: 'Results',
+  showResults: 'Show results',
   progress: '{{fps}} fps · {{markedCount}} of {{starterCount}} marked',
   loading: 'Opening the video…',
   play: 'Play',
@@ -25,6 +26,7 @@ export const review = {
     instantReplay: 'Replay',
     undo: 'Undo',
   },
+  stopReplay: 'Stop the replay',
   raceStart: 'Race start',
   bookmark: 'Bookmark',
   notMarked: 'not marked',
@@ -70,7 +72,7 @@ export const review = {
     title: 'Video can’t be played',
     message: 'The recording could not be read, and may be damaged.',
   },
-  marksKept_one: 'Your mark is kept, and its time is in Results.',
-  marksKept_other: 'Your {{count}} marks are kept, and their times are in Results.',
+  marksKept_one: 'Your mark and its time are kept.',
+  marksKept_other: 'Your {{count}} marks and their times are kept.',
   detailsKept: 'The race and its athletes are kept.',
 };

@@ -2,6 +2,7 @@ import type { Messages } from '../en/messages';
 
 export const review: Messages['review'] = {
   results: 'Resultados',
+  showResults: 'Ver resultados',
   progress: '{{fps}} fps · {{markedCount}}/{{starterCount}} marcadas',
   loading: 'Abriendo el vídeo…',
   play: 'Reproducir',
@@ -27,6 +28,7 @@ export const review: Messages['review'] = {
     instantReplay: 'Repetir',
     undo: 'Deshacer',
   },
+  stopReplay: 'Detener la repetición',
   raceStart: 'Salida',
   bookmark: 'Marcador',
   notMarked: 'sin marcar',
@@ -75,7 +77,7 @@ export const review: Messages['review'] = {
     title: 'No se puede reproducir el vídeo',
     message: 'No se pudo leer la grabación; puede estar dañada.',
   },
-  marksKept_one: 'Tu marca se conserva, y su tiempo está en Resultados.',
-  marksKept_other: 'Tus {{count}} marcas se conservan, y sus tiempos están en Resultados.',
+  marksKept_one: 'Tu marca y su tiempo se conservan.',
+  marksKept_other: 'Tus {{count}} marcas y sus tiempos se conservan.',
   detailsKept: 'La carrera y sus atletas se conservan.',
 };
