@@ -33,7 +33,7 @@ function buildRace(overrides: Partial<RecordedRace> = {}): RecordedRace {
   });
 }
 
-async function openReview(page: Page, frameIndex = 612, seed: PreviewSeed = {}): Promise<void> {
+async function openSampleRace(page: Page, frameIndex = 612, seed: PreviewSeed = {}): Promise<void> {
   await openForScreenshot(page, `/races/race-1/review?frame=${frameIndex}`, {
     races: [buildRace()],
     ...seed,
@@ -54,18 +54,18 @@ test('loading', async ({ page }) => {
 });
 
 test('paused', async ({ page }) => {
-  await openReview(page);
+  await openSampleRace(page);
   await captureState(page, 'review-paused');
 });
 
 test('new recording', async ({ page }) => {
-  await openReview(page, 0, { races: [buildRaceRecord({ laneCount: 5 })] });
+  await openSampleRace(page, 0, { races: [buildRaceRecord({ laneCount: 5 })] });
   await captureState(page, 'review-new-recording');
 });
 
 test('portrait video', async ({ page }) => {
   const race = buildRace({ videoWidthPx: 720, videoHeightPx: 1280 });
-  await openReview(page, 612, { races: [race], clip: 'finish-portrait-60fps.mp4' });
+  await openSampleRace(page, 612, { races: [race], clip: 'finish-portrait-60fps.mp4' });
   await captureState(page, 'review-portrait-video');
 });
 
@@ -85,63 +85,69 @@ test('frame precision, long names and lane statuses', async ({ page }) => {
       { lane: 8, name: '' },
     ],
   });
-  await openReview(page, 612, { races: [race], settings: { precision: 'frame' } });
+  await openSampleRace(page, 612, { races: [race], settings: { precision: 'frame' } });
   await captureState(page, 'review-frame-precision');
 });
 
+test('smallest landscape', async ({ page }) => {
+  await page.setViewportSize({ width: 640, height: 360 });
+  await openSampleRace(page, 360, { settings: { precision: 'frame' } });
+  await captureState(page, 'review-small-landscape');
+});
+
 test('playing', async ({ page }) => {
-  await openReview(page, 570);
+  await openSampleRace(page, 570);
   await getByTestId(page, 'toggle-playback').click();
   await captureState(page, 'review-playing');
 });
 
 test('replay loop', async ({ page }) => {
-  await openReview(page, 660, { settings: { replaySeconds: 2 } });
+  await openSampleRace(page, 660, { settings: { replaySeconds: 2 } });
   await getByTestId(page, 'instant-replay').click();
   await captureState(page, 'review-replay');
 });
 
 test('zoomed', async ({ page }) => {
-  await openReview(page, 605);
+  await openSampleRace(page, 605);
   await getByTestId(page, 'toggle-zoom').click();
   await captureState(page, 'review-zoomed');
 });
 
 test('menu', async ({ page }) => {
-  await openReview(page);
+  await openSampleRace(page);
   await getByTestId(page, 'open-review-menu').click();
   await captureState(page, 'review-menu');
 });
 
 test('adjusting the line', async ({ page }) => {
-  await openReview(page);
+  await openSampleRace(page);
   await selectMenuAction(page, 'adjust-line');
   await expect(getByTestId(page, 'save-line')).toBeVisible();
   await captureState(page, 'review-adjust-line');
 });
 
 test('bookmark form', async ({ page }) => {
-  await openReview(page, 540);
+  await openSampleRace(page, 540);
   await getByTestId(page, 'add-bookmark').click();
   await captureState(page, 'review-bookmark-form');
 });
 
 test('bookmark list', async ({ page }) => {
-  await openReview(page, 360);
+  await openSampleRace(page, 360);
   await selectMenuAction(page, 'open-bookmarks');
   await expect(getByTestId(page, 'bookmark-row')).toHaveCount(2);
   await captureState(page, 'review-bookmark-list');
 });
 
 test('no bookmarks', async ({ page }) => {
-  await openReview(page, 60, { races: [buildRace({ bookmarks: [] })] });
+  await openSampleRace(page, 60, { races: [buildRace({ bookmarks: [] })] });
   await selectMenuAction(page, 'open-bookmarks');
   await expect(getByTestId(page, 'open-bookmarks')).toHaveCount(0);
   await captureState(page, 'review-no-bookmarks');
 });
 
 test('mark rejected', async ({ page }) => {
-  await openReview(page, 55);
+  await openSampleRace(page, 55);
   await getByTestId(page, 'lane-button-1').click();
   await expect(page.getByRole('alert')).toBeVisible();
   await captureState(page, 'review-mark-rejected');

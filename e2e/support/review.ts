@@ -1,7 +1,11 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import type { RecordedRace } from '@/logic/types';
+
+import { buildRaceRecord } from '../../test/builders';
+
 import { readBarcode } from './barcode';
-import { getBox, getByTestId } from './preview';
+import { getBox, getByTestId, seedPreview } from './preview';
 
 /** Half of the timeline's thumb, which insets the first and the last frame. */
 const TIMELINE_INSET = 10;
@@ -21,6 +25,16 @@ export async function expectFrame(page: Page, frameIndex: number): Promise<void>
   await expect(getByTestId(page, 'frame-readout')).toHaveText(new RegExp(` ${frameIndex}$`));
   await expect(getReviewVideo(page)).toHaveJSProperty('seeking', false);
   await expect.poll(() => readBarcode(getReviewVideo(page))).toBe(frameIndex);
+}
+
+/** Seeds one recorded race, and opens it in Review. */
+export async function openReview(
+  page: Page,
+  { race, clip, frameIndex }: { race?: Partial<RecordedRace>; clip?: string; frameIndex?: number } = {},
+): Promise<void> {
+  await seedPreview(page, { races: [buildRaceRecord(race)], clip });
+  await page.goto(`/races/race-1/review${frameIndex === undefined ? '' : `?frame=${frameIndex}`}`);
+  await expectFrame(page, frameIndex ?? 0);
 }
 
 /** Taps the timeline near `frameIndex`, unless a few steps reach it, then steps onto it. */

@@ -45,6 +45,7 @@ function createFakePlayer(table: FrameTable, seekRule: SeekRule, listener: Video
   const player: FakePlayer = {
     shownFrameIndex: 0,
     seekCount: 0,
+    playback: undefined,
     isScrubbing: false,
     isReleased: false,
     listener,
