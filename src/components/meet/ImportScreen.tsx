@@ -1,4 +1,5 @@
 import { router, useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useTranslation } from 'react-i18next';
 
 import { DiscardDialog } from '@/components/DiscardDialog';
@@ -17,8 +18,14 @@ export function ImportScreen({ project }: { project: Project }) {
   const navigation = useNavigation();
   const input = useStartListInput();
   const { loadedList, clearLoadedList } = input;
-  const discardGuard = useDiscardGuard(input.pastedText.trim() !== '');
+  const discardGuard = useDiscardGuard(!loadedList && input.pastedText.trim() !== '');
   const projectPath = getProjectPath(project.id);
+
+  // In the preview, Android's Back and the iOS back swipe return to the form. POP_TO is `returnToProject`.
+  usePreventRemove(loadedList !== undefined, ({ data: { action } }) => {
+    if (action.type === 'POP_TO') navigation.dispatch(action);
+    else clearLoadedList();
+  });
 
   function returnToProject() {
     discardGuard.allowLeaving();
