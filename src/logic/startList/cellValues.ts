@@ -1,9 +1,9 @@
 import { MAX_NAME_LENGTH } from '../constants';
-import { parseEventName } from '../eventGroups';
+import { parseEventName, validateEventName } from '../eventGroups';
 import { validateText } from '../textValidation';
 
 import { HEAT_PREFIXES, LANE_PREFIXES } from './headerWords';
-import type { RowProblem } from './types';
+import type { RowProblem, TableRow } from './types';
 
 /** A spreadsheet may add a text prefix or a zero fraction: `'3`, `3.0`, `3,00`. */
 const WHOLE_NUMBER = String.raw`'?#? ?([+-]?\d{1,9})(?:[.,]0*)?`;
@@ -16,11 +16,18 @@ const HEAT_CELL = new RegExp(
 );
 /** A round or a lettered heat: `Final`, `Semi 2`, `Endlauf`, `B`, `Heat B`. */
 const ROUND_CELL = new RegExp(`final|semi|prelim|round|ronda|runde|lauf|^(?:${HEAT_WORD} )?[a-z]$`, 'i');
+/** As in the Spanish `2ª serie`. */
+const ORDINAL_INDICATOR = /[ªº°]/;
 /** Marks an event that is run without heats. */
 const NO_HEAT_CELL = /^[-–—]?$/;
 
+/** Empty if the row or the column does not exist. */
+export function getCell(row: TableRow | undefined, columnIndex: number | undefined): string {
+  return columnIndex === undefined ? '' : (row?.cells[columnIndex] ?? '');
+}
+
 function matchNumber(cell: string, pattern: RegExp): number | undefined {
-  const match = pattern.exec(cell.normalize('NFKC'));
+  const match = pattern.exec(cell.replace(ORDINAL_INDICATOR, '').normalize('NFKC'));
   return match ? Number(match[1]) : undefined;
 }
 
@@ -40,7 +47,7 @@ export function isTooLong(name: string): boolean {
 
 /** "100m" and "2" give "100m Heat 2". A round, such as "Final", is appended as it is. */
 export function composeEventName(event: string, heat: string, heatWord: string): string | RowProblem {
-  if (isTooLong(event)) return { error: 'eventTooLong' };
+  if (validateEventName(event) === 'tooLong') return { error: 'eventTooLong' };
   if (NO_HEAT_CELL.test(heat)) return event || { error: 'eventMissing' };
 
   const heatNumber = parseHeatCell(heat);
@@ -53,5 +60,5 @@ export function composeEventName(event: string, heat: string, heatWord: string):
     return heatNumber === heatNumberInEvent ? event : { error: 'heatConflict', value: heat };
 
   const eventName = `${event} ${heatNumber === undefined ? heat : `${heatWord} ${heatNumber}`}`.trim();
-  return isTooLong(eventName) ? { error: 'eventTooLong' } : eventName;
+  return validateEventName(eventName) === 'tooLong' ? { error: 'eventTooLong' } : eventName;
 }

@@ -1,6 +1,7 @@
-import { getHeatKey } from '../nextHeat';
+import { getHeatKey } from '../eventGroups';
 
 import { MAX_START_LIST_BYTES, MAX_START_LIST_ROWS } from './limits';
+import { findQualifierHeaders } from './qualifiers';
 import { type Entry, readEntries } from './readEntries';
 import { readTable } from './readTable';
 import { splitSections } from './splitSections';
@@ -62,12 +63,18 @@ export function parseStartList(text: string, heatWord: string): StartListResult 
 
   const sectionedTable = splitSections(table.rows, heatWord);
   if (!sectionedTable.ok) return sectionedTable;
-  const { sections, ignoredTexts, rowErrors: leadingRowErrors } = sectionedTable;
+  const { sections, titles, rowErrors: leadingRowErrors } = sectionedTable;
   const rowCount = sections.reduce((count, { rows }) => count + rows.length, leadingRowErrors.length);
   if (rowCount === 0) return EMPTY;
   if (rowCount > MAX_START_LIST_ROWS) return TOO_MANY_ROWS;
 
-  return { ok: true, ...groupEntries([...leadingRowErrors, ...readEntries(sections)]), ignoredTexts };
+  const qualifierHeaders = findQualifierHeaders(sections);
+  const unusedHeaders = sections
+    .flatMap(({ otherColumns }) => otherColumns)
+    .filter(({ normalizedHeader }) => !qualifierHeaders.includes(normalizedHeader))
+    .map(({ header }) => header);
+  const entries = [...leadingRowErrors, ...readEntries(sections, qualifierHeaders)];
+  return { ok: true, ...groupEntries(entries), ignoredTexts: [...titles, ...new Set(unusedHeaders)] };
 }
 
 function decodeUtf8(bytes: Uint8Array): string | undefined {

@@ -1,4 +1,4 @@
-import { getHeatKey } from '../nextHeat';
+import { getHeatKey } from '../eventGroups';
 import { createBlankAthletes } from '../race';
 import type { Athlete, RaceRecord } from '../types';
 

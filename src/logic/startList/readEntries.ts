@@ -1,34 +1,47 @@
 import { LANE_RANGE } from '../constants';
 
-import { composeEventName, isTooLong, parseLaneCell } from './cellValues';
-import type { Section } from './splitSections';
-import type { ColumnLayout, RowProblem, TableRow } from './types';
+import { composeEventName, getCell, isTooLong, parseLaneCell } from './cellValues';
+import { findColumn, insertQualifiers, readQualifiers } from './qualifiers';
+import type { ColumnLayout, RowProblem, Section, TableRow } from './types';
 
 export type Entry = TableRow & { eventName: string; lane: number; name: string };
 
 interface Fields {
   event: string;
+  qualifiers: string[];
   heat: string;
   lane: string;
   name: string;
 }
 
-function readFields({ cells }: TableRow, layout: ColumnLayout): Fields {
-  const getCell = (index?: number) => (index === undefined ? '' : (cells[index] ?? ''));
+function readFields(row: TableRow, layout: ColumnLayout, qualifiers: string[]): Fields {
   return {
-    event: getCell(layout.eventIndex),
-    heat: getCell(layout.heatIndex),
-    lane: getCell(layout.laneIndex),
-    name: layout.nameIndexes.map(getCell).join(' ').trim(),
+    event: getCell(row, layout.eventIndex),
+    qualifiers,
+    heat: getCell(row, layout.heatIndex),
+    lane: getCell(row, layout.laneIndex),
+    name: layout.nameIndexes
+      .map((index) => getCell(row, index))
+      .filter(Boolean)
+      .join(' '),
   };
 }
 
-/** Merged cells export as blanks. A heat is inherited only within one event. */
+function isSameText(first: string, second: string): boolean {
+  return first.toLowerCase() === second.toLowerCase();
+}
+
+/** Merged cells export as blanks. Qualifiers are inherited within one event, and a heat within one division. */
 function fillDown(fields: Fields, above?: Fields): Fields {
   if (!above) return fields;
   const event = fields.event || above.event;
-  const isSameEvent = event.toLowerCase() === above.event.toLowerCase();
-  return { ...fields, event, heat: fields.heat || (isSameEvent ? above.heat : '') };
+  if (!isSameText(event, above.event)) return fields;
+
+  const qualifiers = fields.qualifiers.map(
+    (qualifier, index) => qualifier || (above.qualifiers[index] ?? ''),
+  );
+  const isSameDivision = isSameText(qualifiers.join(), above.qualifiers.join());
+  return { ...fields, event, qualifiers, heat: fields.heat || (isSameDivision ? above.heat : '') };
 }
 
 /** True for a row that only names the event or heat of the row below it. */
@@ -47,15 +60,28 @@ function readEntry(row: TableRow, fields: Fields, layout: ColumnLayout): Entry |
   if (isTooLong(fields.name)) return { error: 'nameTooLong' };
   if (layout.eventIndex !== undefined && fields.event === '') return { error: 'eventMissing' };
 
-  const eventName = composeEventName(fields.event, fields.heat, layout.heatWord);
+  const eventName = composeEventName(
+    insertQualifiers(fields.event, fields.qualifiers),
+    fields.heat,
+    layout.heatWord,
+  );
   return typeof eventName === 'string' ? { ...row, eventName, lane, name: fields.name } : eventName;
 }
 
 /** Gives an entry or an error for every row that is not a subheading. */
-export function readEntries(sections: readonly Section[]): (Entry | (TableRow & RowProblem))[] {
-  const rows = sections.flatMap(({ layout, rows: sectionRows }) =>
-    sectionRows.map((row) => ({ row, layout, fields: readFields(row, layout) })),
-  );
+export function readEntries(
+  sections: readonly Section[],
+  qualifierHeaders: readonly string[],
+): (Entry | (TableRow & RowProblem))[] {
+  const rows = sections.flatMap((section) => {
+    const { layout } = section;
+    const qualifierColumns = qualifierHeaders.map((header) => findColumn(section, header));
+    return section.rows.map((row) => ({
+      row,
+      layout,
+      fields: readFields(row, layout, readQualifiers(row, qualifierColumns)),
+    }));
+  });
   let filledFields: Fields | undefined;
   return rows.flatMap(({ row, layout, fields }, index) => {
     filledFields = fillDown(fields, filledFields);

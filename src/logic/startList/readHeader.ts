@@ -1,13 +1,16 @@
+import { HEAT_WORDS } from '../eventGroups';
+
 import { parseLaneCell } from './cellValues';
-import { HEADER_WORDS, HEAT_WORDS, normalizeHeader } from './headerWords';
-import type { ColumnLayout, StartListRejection, TableRow } from './types';
+import { HEADER_WORDS, normalizeHeader } from './headerWords';
+import type { ColumnLayout, NamedColumn, StartListRejection, TableRow } from './types';
 
 const ALL_HEADER_WORDS = new Set(Object.values(HEADER_WORDS).flat());
 
 export interface Header {
   ok: true;
   layout: ColumnLayout;
-  unusedHeaders: string[];
+  /** The named columns that `layout` does not use. */
+  otherColumns: NamedColumn[];
 }
 
 function findColumnIndex(
@@ -22,11 +25,13 @@ function findColumnIndex(
 function findNameIndexes(headers: readonly string[]): number[] {
   const firstNameIndex = findColumnIndex(headers, HEADER_WORDS.firstName);
   const lastNameIndex = findColumnIndex(headers, HEADER_WORDS.lastName);
-  if (firstNameIndex !== undefined && lastNameIndex !== undefined) return [firstNameIndex, lastNameIndex];
-
-  const nameIndexes = [firstNameIndex, findColumnIndex(headers, HEADER_WORDS.name), lastNameIndex].filter(
-    (index) => index !== undefined,
-  );
+  const hasBothParts = firstNameIndex !== undefined && lastNameIndex !== undefined;
+  const nameIndexes = [
+    firstNameIndex,
+    hasBothParts ? undefined : findColumnIndex(headers, HEADER_WORDS.name),
+    lastNameIndex,
+    findColumnIndex(headers, HEADER_WORDS.secondLastName),
+  ].filter((index) => index !== undefined);
   const teamIndex = findColumnIndex(headers, HEADER_WORDS.team);
   return nameIndexes.length === 0 && teamIndex !== undefined ? [teamIndex] : nameIndexes;
 }
@@ -54,15 +59,17 @@ export function readHeader(
     return { ok: false, error: 'eventColumnMissing', rowNumber };
 
   const usedIndexes = [eventIndex, heatIndex, laneIndex, ...nameIndexes];
-  const unusedHeaders = cells.filter((cell, index) => cell !== '' && !usedIndexes.includes(index));
+  const otherColumns = cells
+    .map((header, index) => ({ index, header, normalizedHeader: normalizeHeader(header) }))
+    .filter(({ header, index }) => header !== '' && !usedIndexes.includes(index));
   const usedHeaders = cells
     .filter((_, index) => usedIndexes.includes(index))
     .map((cell) => cell.toLowerCase());
-  const duplicate = unusedHeaders.find((cell) => usedHeaders.includes(cell.toLowerCase()));
-  if (duplicate) return { ok: false, error: 'duplicateColumn', rowNumber, value: duplicate };
+  const duplicate = otherColumns.find(({ header }) => usedHeaders.includes(header.toLowerCase()));
+  if (duplicate) return { ok: false, error: 'duplicateColumn', rowNumber, value: duplicate.header };
 
   const heatHeader = heatIndex === undefined ? undefined : headers[heatIndex];
   const heatWord = HEAT_WORDS.find((word) => heatHeader?.includes(word.toLowerCase())) ?? defaultHeatWord;
   const layout = { eventIndex, heatIndex, laneIndex, nameIndexes, columnCount: cells.length, heatWord };
-  return { ok: true, layout, unusedHeaders };
+  return { ok: true, layout, otherColumns };
 }

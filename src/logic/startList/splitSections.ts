@@ -1,19 +1,13 @@
 import { parseLaneCell } from './cellValues';
 import { inferLayout } from './inferLayout';
 import { isHeaderRow, readHeader } from './readHeader';
-import type { ColumnLayout, RowError, StartListRejection, TableRow } from './types';
-
-/** The rows under one header. A list that was printed in pages, or joined from several, repeats its header. */
-export interface Section {
-  layout: ColumnLayout;
-  rows: TableRow[];
-}
+import type { RowError, Section, StartListRejection, TableRow } from './types';
 
 interface SectionedTable {
   ok: true;
   sections: Section[];
   rowErrors: RowError[];
-  ignoredTexts: string[];
+  titles: string[];
 }
 
 function listFilledCells({ cells }: TableRow): string[] {
@@ -29,24 +23,22 @@ function splitTableWithoutHeader(rows: TableRow[], heatWord: string): SectionedT
     const tableRows = rows.slice(titleCount);
     const layout = inferLayout(tableRows, heatWord);
     if (!layout || !tableRows[0]?.cells[layout.eventIndex ?? 0]) continue;
-    const ignoredTexts = rows.slice(0, titleCount).map(formatTitle);
-    return { ok: true, sections: [{ layout, rows: tableRows }], rowErrors: [], ignoredTexts };
+    const titles = rows.slice(0, titleCount).map(formatTitle);
+    return { ok: true, sections: [{ layout, otherColumns: [], rows: tableRows }], rowErrors: [], titles };
   }
   return { ok: false, error: 'headerNeeded' };
 }
 
-/** Finds the columns of each row, and sets the title rows aside. */
+/** Finds the columns of each row, and separates the title rows. */
 export function splitSections(rows: TableRow[], heatWord: string): SectionedTable | StartListRejection {
   const sections: Section[] = [];
   const leadingRows: TableRow[] = [];
-  const unusedHeaders: string[] = [];
   let headerRejection: StartListRejection | undefined;
 
   for (const row of rows) {
     const header = isHeaderRow(row) ? readHeader(row, heatWord) : undefined;
     if (header?.ok) {
-      sections.push({ layout: header.layout, rows: [] });
-      for (const unusedHeader of header.unusedHeaders) unusedHeaders.push(unusedHeader);
+      sections.push({ layout: header.layout, otherColumns: header.otherColumns, rows: [] });
     } else {
       headerRejection ??= header;
       (sections[sections.length - 1]?.rows ?? leadingRows).push(row);
@@ -63,6 +55,6 @@ export function splitSections(rows: TableRow[], heatWord: string): SectionedTabl
     ok: true,
     sections,
     rowErrors: leadingRows.filter(isEntry).map((row) => ({ ...row, error: 'aboveHeader' })),
-    ignoredTexts: [...leadingRows.filter((row) => !isEntry(row)).map(formatTitle), ...new Set(unusedHeaders)],
+    titles: leadingRows.filter((row) => !isEntry(row)).map(formatTitle),
   };
 }

@@ -6,6 +6,13 @@ export interface TableRow {
   cells: string[];
 }
 
+export interface NamedColumn {
+  /** Zero-based. */
+  index: number;
+  header: string;
+  normalizedHeader: string;
+}
+
 /** Zero-based column indexes. At least one of `eventIndex` and `heatIndex` is set. */
 export interface ColumnLayout {
   eventIndex?: number;
@@ -16,6 +23,14 @@ export interface ColumnLayout {
   columnCount: number;
   /** Precedes a heat number in an event name. */
   heatWord: string;
+}
+
+/** The rows under one header. A list that was printed in pages, or joined from several, repeats its header. */
+export interface Section {
+  layout: ColumnLayout;
+  /** The named columns that `layout` does not use. */
+  otherColumns: NamedColumn[];
+  rows: TableRow[];
 }
 
 export interface StartListRace {

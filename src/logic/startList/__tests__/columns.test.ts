@@ -25,6 +25,9 @@ describe('with a header', () => {
     ['Event,Lane,Team\n4x100m,3,Red House', '4x100m|3|Red House'],
     ['Event,Lane,Team,Name\n100m,3,Red House,Ana', '100m|3|Ana'],
     ['Event,Lane,Name,First name,Surname\n100m,3,Ana Souza,Ana,Souza', '100m|3|Ana Souza'],
+    ['Prueba;Tanda;Calle;Alumno/a\n100m;2;3;Ana', '100m Heat 2|3|Ana'],
+    ['Prueba;Calle;Nombre;1er Apellido;2º Apellido\n100m;3;Ana;García;Ruiz', '100m|3|Ana García Ruiz'],
+    ['Event,Lane,Preferred name,Legal Surname\n100m,3,Ana,Souza', '100m|3|Ana Souza'],
     ['sep=;\nEvent;Lane;Name\n100m;3;Souza, Ana', '100m|3|Souza, Ana'],
     ['Event|Lane|Name\r100m|3|Ana\r', '100m|3|Ana'],
   ])('reads %j', (text, entry) => {
@@ -57,6 +60,60 @@ describe('with a header', () => {
     [' \n,,\n', 'empty'],
   ])('refuses %j as %s', (text, error) => {
     expect(summarizeList(text)).toBe(error);
+  });
+});
+
+describe('with a year, gender, category or round column', () => {
+  it('keeps apart the races that share an event and a heat number', () => {
+    const text = 'Event,Year,Gender,Heat,Lane,Name\n100m,7,Boys,1,3,Tom\n100m,7,Girls,1,2,Amy';
+
+    expect(summarizeList(text)).toEqual(['100m Year 7 Boys Heat 1|3|Tom', '100m Year 7 Girls Heat 1|2|Amy']);
+  });
+
+  it('leaves out the column that is mixed within a race', () => {
+    const text = 'Disziplin;AK;m/w;Lauf;Bahn;Name\n75m;W12;w;1;1;Eva\n75m;W13;w;1;2;Mia';
+
+    expect(summarizeList(text)).toEqual(['75m w Lauf 1|1|Eva', '75m w Lauf 1|2|Mia']);
+  });
+
+  it('lists only the mixed column as unused', () => {
+    const text = 'Event,Year,Gender,Lane,Name\n100m,7,Boys,1,Tom\n100m,8,Boys,2,Sam';
+
+    expect(parseStartList(text, 'Heat')).toMatchObject({ ignoredTexts: ['Year'] });
+  });
+
+  it('fills a merged cell down', () => {
+    const text = 'Prueba;Categoría;Calle;Atleta\n60m;Sub-12;1;Ana\n;;2;Eva\n;Sub-14;1;Sara';
+
+    expect(summarizeList(text)).toEqual(['60m Sub-12|1|Ana', '60m Sub-12|2|Eva', '60m Sub-14|1|Sara']);
+  });
+
+  it('does not fill a cell down into another event', () => {
+    const text = 'Event,Gender,Lane,Name\n100m,Girls,1,Amy\nMixed relay,,1,Red';
+
+    expect(summarizeList(text)).toEqual(['100m Girls|1|Amy', 'Mixed relay|1|Red']);
+  });
+
+  it('keeps two strokes apart although their lanes do not collide', () => {
+    const text = 'Distance,Stroke,Lane,Name\n50m,Free,3,Tom\n50m,Back,4,Sam';
+
+    expect(summarizeList(text)).toEqual(['50m Free|3|Tom', '50m Back|4|Sam']);
+  });
+
+  it('does not fill a heat down into the final', () => {
+    const text = 'Event,Round,Heat,Lane,Name\n100m,Semi,2,4,Tom\n100m,Final,,3,Sam';
+
+    expect(summarizeList(text)).toEqual(['100m Semi Heat 2|4|Tom', '100m Final|3|Sam']);
+  });
+
+  it('does not repeat a value that the event names', () => {
+    expect(summarizeList('Event,Gender,Lane,Name\nBoys 100m,Boys,3,Tom')).toEqual(['Boys 100m|3|Tom']);
+  });
+
+  it('puts the value before a heat that the event names', () => {
+    const text = 'Event,Gender,Lane,Name\n100m Heat 1,Boys,3,Tom';
+
+    expect(summarizeList(text)).toEqual(['100m Boys Heat 1|3|Tom']);
   });
 });
 

@@ -24,6 +24,8 @@ it.each([
   ['100m,H2', '100m Heat 2'],
   ['100m,2 of 3', '100m Heat 2'],
   ['100m,2. Lauf', '100m Heat 2'],
+  ['100m,2.ª', '100m Heat 2'],
+  ['100m,2ª serie', '100m Heat 2'],
   ['100m Heat 2,2', '100m Heat 2'],
   ['100m,Final', '100m Final'],
   ['100m,-', '100m'],
@@ -44,7 +46,7 @@ it.each([
   ['100m Heat 1,2,3,Ana', 'heatConflict'],
   ["100m,1,3,O'Neil, Sam", 'extraCells'],
   [`100m,1,3,${'W'.repeat(61)}`, 'nameTooLong'],
-  [`${'W'.repeat(54)},1,3,Ana`, 'eventTooLong'],
+  [`${'W'.repeat(61)},1,3,Ana`, 'eventTooLong'],
 ])('reports %s as %s', (row, error) => {
   expect(parseRows(row)).toMatchObject({ races: [], rowErrors: [{ rowNumber: 2, error }] });
 });
