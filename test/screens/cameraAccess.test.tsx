@@ -79,11 +79,11 @@ describe('audio', () => {
   }
 
   it('records without audio when only the microphone is denied', async () => {
-    const { services, pressButton } = await continueWithoutMicrophone();
+    const { services, pressButton, pressStop } = await continueWithoutMicrophone();
 
     await pressButton('Record');
     expect(services.camera.previewProps?.isAudioEnabled).toBe(false);
-    await pressButton('Stop recording');
+    await pressStop();
 
     expect(await readStoredRace(services)).toMatchObject({ status: 'recorded' });
   });

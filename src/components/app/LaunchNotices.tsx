@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '@/components/Dialog';
-import { openRace } from '@/hooks/navigation';
+import { useOpenRace } from '@/hooks/navigation';
 import { useAppStores } from '@/hooks/useAppStores';
 import type { LaunchNotice } from '@/hooks/useLaunch';
 
@@ -22,6 +22,7 @@ export function LaunchNotices({ notices }: { notices: readonly LaunchNotice[] })
 
 function NoticeDialog({ notice, onDismissed }: { notice: LaunchNotice; onDismissed(): void }) {
   const { t } = useTranslation();
+  const openRace = useOpenRace();
   const { library } = useAppStores();
   const [isOpen, setIsOpen] = useState(true);
   const dialogProps = { isOpen, onClose: () => setIsOpen(false), onDismissed };

@@ -103,8 +103,8 @@ export function Viewfinder({
 
   const recordButton = (
     <RecordButton
-      isRecording={!isIdle}
-      disabled={isIdle ? !session || isStorageFull : recording.phase !== 'recording'}
+      phase={recording.phase}
+      canRecord={session !== undefined && !isStorageFull}
       onPress={toggleRecording}
     />
   );

@@ -8,7 +8,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
-import { openRace } from '@/hooks/navigation';
+import { useOpenRace } from '@/hooks/navigation';
 import type { UnrankedHeat } from '@/logic/overallRanking';
 import { createThemedStyles, useColors } from '@/theme/ColorSchemeContext';
 import { SPACING } from '@/theme/metrics';
@@ -31,6 +31,7 @@ export function UnrankedHeatRow({
   isLast: boolean;
 }) {
   const { t } = useTranslation();
+  const openRace = useOpenRace();
   const styles = useStyles();
   const colors = useColors();
   const Icon = REASON_ICONS[reason];

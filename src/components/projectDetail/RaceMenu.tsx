@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionMenu, type MenuAction } from '@/components/ActionMenu';
 import { Dialog } from '@/components/Dialog';
-import { getRacePath, openRace } from '@/hooks/navigation';
+import { getRacePath, useOpenRace } from '@/hooks/navigation';
 import { useAppStores } from '@/hooks/useAppStores';
 import { listRecordingUris } from '@/logic/projectSummary';
 import type { RaceRecord } from '@/logic/types';
@@ -21,6 +21,7 @@ interface RaceMenuProps {
 
 export function RaceMenu({ isOpen, race, onClose }: RaceMenuProps) {
   const { t } = useTranslation();
+  const openRace = useOpenRace();
   const { library } = useAppStores();
   const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
   const isDraft = race.status === 'draft';

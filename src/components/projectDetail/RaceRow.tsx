@@ -10,7 +10,7 @@ import { IconButton } from '@/components/IconButton';
 import { CardSegment } from '@/components/meet/CardSegment';
 import { StatusBadge } from '@/components/StatusBadge';
 import { Touchable } from '@/components/Touchable';
-import { openRace } from '@/hooks/navigation';
+import { useOpenRace } from '@/hooks/navigation';
 import { useSetting } from '@/hooks/useSetting';
 import { formatAthleteName } from '@/i18n/formatAthleteName';
 import { type RaceSummary, summarizeRace } from '@/logic/raceSummary';
@@ -38,6 +38,7 @@ function formatSummary(summary: RaceSummary, t: TFunction): string {
 
 export const RaceRow = memo(function RaceRow({ race, isFirst, isLast, onOpenMenu }: RaceRowProps) {
   const { t } = useTranslation();
+  const openRace = useOpenRace();
   const styles = useStyles();
   const summary = summarizeRace(race, useSetting('precision'));
   const summaryText = formatSummary(summary, t);
