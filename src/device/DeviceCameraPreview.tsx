@@ -1,5 +1,5 @@
-import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
-import { Dimensions, StyleSheet } from 'react-native';
+import { memo, useEffect, useRef, useState, useSyncExternalStore } from 'react';
+import { AppState, Dimensions, Platform, StyleSheet } from 'react-native';
 import {
   Camera,
   type CameraRef,
@@ -16,6 +16,8 @@ import { startCameraRecording } from './cameraRecording';
 
 /** A runner passing close to the lens must not pull focus or exposure away from the line. */
 const LOCKED_FOCUS: FocusOptions = { adaptiveness: 'locked', autoResetAfter: null };
+
+const TARGET_RESOLUTION = CommonResolutions.FHD_16_9;
 
 type RunState = 'stopped' | 'running' | 'failed';
 
@@ -35,10 +37,24 @@ function getUprightSize({ width, height }: Size, isLandscape: boolean): Size {
   return width > height === isLandscape ? { width, height } : { width: height, height: width };
 }
 
-export function DeviceCameraPreview({ fps, isAudioEnabled, zoom, onStatusChange }: CameraPreviewProps) {
+/**
+ * iOS can report no resolution, or 0×0, after the session has started, and sends no event when it has one. Its
+ * format has the target's aspect ratio, which is all that positions the finish line.
+ */
+function getVideoResolution({ currentResolution }: CameraVideoOutput): Size {
+  return currentResolution && currentResolution.width > 0 ? currentResolution : TARGET_RESOLUTION;
+}
+
+// Memoised, because each render of `Camera` writes the orientation to the native output, even during a recording.
+const SessionPreview = memo(function SessionPreview({
+  fps,
+  isAudioEnabled,
+  zoom,
+  onStatusChange,
+}: CameraPreviewProps) {
   const cameraRef = useRef<CameraRef>(null);
   const videoOutput = useVideoOutput({
-    targetResolution: CommonResolutions.FHD_16_9,
+    targetResolution: TARGET_RESOLUTION,
     enableAudio: isAudioEnabled,
   });
   const isLandscape = useSyncExternalStore(subscribeToDimensions, isScreenLandscape);
@@ -51,8 +67,7 @@ export function DeviceCameraPreview({ fps, isAudioEnabled, zoom, onStatusChange 
 
   useEffect(() => {
     const camera = cameraRef.current;
-    const resolution = isReady ? videoOutput.currentResolution : undefined;
-    if (!camera?.controller || !resolution) {
+    if (!isReady || !camera?.controller) {
       if (runState === 'failed') onStatusChange({ kind: 'failed' });
       else onStatusChange({ kind: isInterrupted ? 'interrupted' : 'starting' });
       return;
@@ -61,7 +76,7 @@ export function DeviceCameraPreview({ fps, isAudioEnabled, zoom, onStatusChange 
       kind: 'ready',
       session: {
         fps: selectedFps ?? fps,
-        frameSize: getUprightSize(resolution, isLandscape),
+        frameSize: getUprightSize(getVideoResolution(videoOutput), isLandscape),
         maxZoom: camera.controller.maxZoom,
         focusAt: (point) => camera.focusTo(point, LOCKED_FOCUS),
         startRecording: (options) => startCameraRecording(videoOutput, options),
@@ -103,4 +118,29 @@ export function DeviceCameraPreview({ fps, isAudioEnabled, zoom, onStatusChange 
       onInterruptionEnded={() => setIsInterrupted(false)}
     />
   );
+});
+
+/**
+ * On iOS the library reads the interface orientation only while the app is active. After a mount behind a
+ * permission prompt, or a rotation in the background, the preview and the video would be sideways. The key changes
+ * when the app is active again. No recording runs then, because backgrounding stops it.
+ */
+function useSessionKey(): number {
+  const [sessionKey, setSessionKey] = useState(0);
+  useEffect(() => {
+    if (Platform.OS !== 'ios') return;
+    let isOrientationStale = AppState.currentState !== 'active';
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'background') isOrientationStale = true;
+      if (appState !== 'active' || !isOrientationStale) return;
+      isOrientationStale = false;
+      setSessionKey((key) => key + 1);
+    });
+    return () => subscription.remove();
+  }, []);
+  return sessionKey;
+}
+
+export function DeviceCameraPreview(props: CameraPreviewProps) {
+  return <SessionPreview key={useSessionKey()} {...props} />;
 }

@@ -31,6 +31,8 @@ interface Connection {
 interface NativeCameraState {
   hasDevice: boolean;
   maxFps: number;
+  /** What the video output reports once it is configured. */
+  videoResolution: Size | undefined;
   permissions: { camera: PermissionStatus; microphone: PermissionStatus };
   /** Configuring a session waits for this. */
   configurationGate: Promise<void>;
@@ -47,6 +49,7 @@ function createState(): NativeCameraState {
   return {
     hasDevice: true,
     maxFps: 240,
+    videoResolution: { width: 1920, height: 1080 },
     permissions: { camera: 'authorized', microphone: 'authorized' },
     configurationGate: Promise.resolve(),
     connection: undefined,
@@ -97,10 +100,10 @@ async function configureSession([connection]: Connection[]) {
   if (!nativeCamera.hasDevice) throw new Error('No default Camera found!');
   const [requestedFps = 30] = connection.constraints.flatMap((item) => ('fps' in item ? item.fps : []));
   connection.onSessionConfigSelected({ selectedFPS: Math.min(requestedFps, nativeCamera.maxFps) });
+  // Android's preview use case defaults to 4:3, whatever the video's aspect ratio is.
+  const previewResolution = { width: Platform.OS === 'android' ? 1440 : 1920, height: 1080 };
   for (const { output } of connection.outputs) {
-    // Android's preview use case defaults to 4:3, whatever the video's aspect ratio is.
-    const isAndroidPreview = Platform.OS === 'android' && !output.options;
-    output.currentResolution = { width: isAndroidPreview ? 1440 : 1920, height: 1080 };
+    output.currentResolution = output.options ? nativeCamera.videoResolution : previewResolution;
   }
   return [createController()];
 }

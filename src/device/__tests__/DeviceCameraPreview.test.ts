@@ -1,5 +1,5 @@
 import { act } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { AppState, type AppStateStatus, Dimensions, Platform } from 'react-native';
 
 import { nativeCamera, resetNativeCamera } from '../../../test/fakes/nativeCamera';
 import { renderDeviceCamera, renderOpenDeviceCamera } from '../../../test/renderDeviceCamera';
@@ -14,10 +14,18 @@ function setScreenSize(width: number, height: number): void {
   act(() => Dimensions.set({ window: size, screen: size }));
 }
 
+function setAppState(appState: AppStateStatus): Promise<void> {
+  AppState.currentState = appState;
+  const { calls } = jest.mocked(AppState.addEventListener).mock;
+  return act(async () => calls.forEach(([, listener]) => listener(appState)));
+}
+
 const getVideoOptions = () => nativeCamera.connection?.outputs.flatMap(({ output }) => output.options ?? []);
 
 beforeEach(() => {
   resetNativeCamera();
+  jest.mocked(AppState.addEventListener).mockClear();
+  AppState.currentState = 'active';
   setScreenSize(390, 844);
 });
 
@@ -38,7 +46,7 @@ describe('configuration', () => {
     expect(getVideoOptions()).toEqual([expect.objectContaining({ enableAudio: isAudioEnabled })]);
   });
 
-  it('orients the video by the interface, which stays put when the phone tilts', async () => {
+  it('orients the video by the interface, which is unchanged when the phone tilts', async () => {
     await renderDeviceCamera();
 
     expect(nativeCamera.orientationSource).toBe('interface');
@@ -52,6 +60,33 @@ describe('configuration', () => {
 
     expect(nativeCamera.connection).toBe(connection);
   });
+
+  it('writes no orientation to the outputs on a render with the same props', async () => {
+    const { updateProps } = await renderOpenDeviceCamera();
+    const outputs = nativeCamera.connection?.outputs.map(({ output }) => output) ?? [];
+    for (const output of outputs) output.outputOrientation = undefined;
+
+    await updateProps({});
+
+    expect(outputs.map((output) => output.outputOrientation)).toEqual([undefined, undefined]);
+  });
+
+  it.each([
+    ['a permission prompt', 'inactive', ['active'], Platform.OS === 'ios'],
+    ['backgrounding', 'active', ['inactive', 'background', 'active'], Platform.OS === 'ios'],
+    ['the notification shade', 'active', ['inactive', 'active'], false],
+  ] as const)(
+    'restarts the session after %s only if its orientation can be stale',
+    async (_description, initialState, nextStates, expected) => {
+      AppState.currentState = initialState;
+      await renderOpenDeviceCamera();
+      const { connection } = nativeCamera;
+
+      for (const appState of nextStates) await setAppState(appState);
+
+      expect(nativeCamera.connection !== connection).toBe(expected);
+    },
+  );
 
   it('releases the camera on unmount', async () => {
     const { unmount } = await renderOpenDeviceCamera();
@@ -106,6 +141,21 @@ describe('status', () => {
   it("reports the video's size upright in portrait", async () => {
     expect((await renderOpenDeviceCamera()).getSession().frameSize).toEqual({ width: 1080, height: 1920 });
   });
+
+  it("reports the output's resolution when it differs from the target", async () => {
+    nativeCamera.videoResolution = { width: 640, height: 480 };
+
+    expect((await renderOpenDeviceCamera()).getSession().frameSize).toEqual({ width: 480, height: 640 });
+  });
+
+  it.each([undefined, { width: 0, height: 0 }])(
+    'is ready with the target resolution when the output reports %j',
+    async (videoResolution) => {
+      nativeCamera.videoResolution = videoResolution;
+
+      expect((await renderOpenDeviceCamera()).getSession().frameSize).toEqual({ width: 1080, height: 1920 });
+    },
+  );
 
   it('reports the new size after a turn to landscape', async () => {
     const { getSession } = await renderOpenDeviceCamera();
