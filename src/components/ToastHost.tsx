@@ -2,17 +2,20 @@ import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
-import { useEffect } from 'react';
+import { useEffect, useId } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { createStore, useStore } from 'zustand';
 
-import type { ToastKind } from '@/hooks/showToast';
+import { type ToastKind, type ToastMessage, toastStore } from '@/hooks/showToast';
 import type { ColorName } from '@/theme/colors';
 import { createThemedStyles, useColors } from '@/theme/ColorSchemeContext';
 import { RADIUS, SPACING } from '@/theme/metrics';
 
 import { AppText } from './AppText';
+
+const VISIBILITY_MS: Record<ToastKind, number> = { success: 2500, info: 5000, error: 5000 };
 
 const APPEARANCES: Record<ToastKind, { icon: LucideIcon; color: ColorName }> = {
   success: { icon: CircleCheck, color: 'success' },
@@ -47,9 +50,54 @@ const TOAST_CONFIG: ToastConfig = {
   error: ({ text1, isVisible }) => <ToastCard kind="error" message={text1} isVisible={isVisible} />,
 };
 
-export function ToastHost() {
+/** The mounted hosts, in mount order. */
+const hostStore = createStore<{ hostIds: string[] }>(() => ({ hostIds: [] }));
+
+function registerHost(hostId: string): void {
+  hostStore.setState({ hostIds: [...hostStore.getState().hostIds, hostId] });
+}
+
+function unregisterHost(hostId: string): void {
+  const hostIds = hostStore.getState().hostIds.filter((id) => id !== hostId);
+  hostStore.setState({ hostIds });
+  if (hostIds.length === 0) toastStore.setState({ toast: undefined });
+}
+
+function clearToast(hiddenToast: ToastMessage): void {
+  if (toastStore.getState().toast === hiddenToast) toastStore.setState({ toast: undefined });
+}
+
+function CurrentToast() {
   const insets = useSafeAreaInsets();
+  const { toast } = useStore(toastStore);
+
+  useEffect(() => {
+    if (!toast) return;
+    Toast.show({
+      type: toast.kind,
+      text1: toast.text,
+      visibilityTime: VISIBILITY_MS[toast.kind],
+      onHide: () => clearToast(toast),
+    });
+  }, [toast]);
+
   return <Toast config={TOAST_CONFIG} topOffset={insets.top + SPACING.sm} />;
+}
+
+/**
+ * The app and each open sheet mount a host, and only the newest renders the toast. With several `Toast`
+ * elements, the library would select the one that rendered last, which can lie behind a modal.
+ */
+export function ToastHost() {
+  const hostId = useId();
+  const isTopmost = useStore(hostStore, ({ hostIds }) => hostIds.at(-1) === hostId);
+
+  useEffect(() => {
+    registerHost(hostId);
+    return () => unregisterHost(hostId);
+  }, [hostId]);
+
+  return isTopmost && <CurrentToast />;
 }
 
 const useStyles = createThemedStyles((colors) => ({

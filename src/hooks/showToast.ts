@@ -1,9 +1,15 @@
-import Toast from 'react-native-toast-message';
+import { createStore } from 'zustand/vanilla';
 
 export type ToastKind = 'success' | 'info' | 'error';
 
-const VISIBILITY_MS: Record<ToastKind, number> = { success: 2500, info: 5000, error: 5000 };
+export interface ToastMessage {
+  kind: ToastKind;
+  text: string;
+}
 
-export function showToast(kind: ToastKind, message: string): void {
-  Toast.show({ type: kind, text1: message, visibilityTime: VISIBILITY_MS[kind] });
+/** The current toast. It is held outside the hosts, so that it survives a sheet opening or closing. */
+export const toastStore = createStore<{ toast?: ToastMessage }>(() => ({}));
+
+export function showToast(kind: ToastKind, text: string): void {
+  toastStore.setState({ toast: { kind, text } });
 }
