@@ -10,7 +10,7 @@ export function createDevicePdfPrinter(): PdfPrinter {
         html,
         width: widthPt,
         height: heightPt,
-        // Only iOS reads `margins`; Android reads the document's `@page` rule.
+        // Only iOS reads `margins`. On Android, the document's `@page` rule sets them.
         margins: { top: marginPt, right: marginPt, bottom: marginPt, left: marginPt },
         // Android's WebView would otherwise scale the text by the system font size.
         textZoom: 100,

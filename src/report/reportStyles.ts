@@ -9,10 +9,13 @@ const colors = PALETTES.light;
  * Widths are relative, because WebKit and Chromium print at different CSS pixels to the point. Page breaks are
  * controlled on plain blocks only, because WebKit ignores `break-inside` on flex and grid items. The fonts are
  * the system's, because printing does not wait for a font to load.
+ *
+ * `@page` is hidden from iOS, the only platform with `-webkit-touch-callout`. There the printer applies the
+ * margins, and WebKit would subtract the `@page` margins from the printable area a second time.
  */
 export function buildReportStyles({ widthPt, heightPt, marginPt }: PageFormat): Markup {
   const html = `
-@page { size: ${widthPt}pt ${heightPt}pt; margin: ${marginPt}pt; }
+@supports not (-webkit-touch-callout: none) { @page { size: ${widthPt}pt ${heightPt}pt; margin: ${marginPt}pt; } }
 * { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 html { -webkit-text-size-adjust: 100%; }
 body { margin: 0; color: ${colors.textPrimary}; font: 13px/1.35 -apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif;

@@ -7,7 +7,7 @@ export interface PageFormat {
 
 export interface PdfPrinter {
   /**
-   * `html` must be self-contained, and repeat the margin in an `@page` rule. Resolves the URI of a temporary
+   * `html` must be self-contained, and set Android's margin in an `@page` rule. Resolves the URI of a temporary
    * file, which the caller passes to `ShareSheet.sharePdf` or to `deletePdf`.
    */
   printPdf(html: string, pageFormat: PageFormat): Promise<string>;

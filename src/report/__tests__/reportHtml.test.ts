@@ -27,6 +27,10 @@ it.each([
   expect(buildHtml({})).toContain(expected);
 });
 
+it('hides the page margins from iOS, whose printer applies its own', () => {
+  expect(buildHtml({}).match(/^.*@page/gm)).toEqual(['@supports not (-webkit-touch-callout: none) { @page']);
+});
+
 it('lists the lanes in rank order', () => {
   expect(readResultCells(buildHtml({}))).toEqual([
     ['1', '2', 'Lena', '600', '', '10.00'],
