@@ -6,28 +6,34 @@ import type { FrameImageRequest, FrameImages } from '@/services/frameImages';
 
 const LOAD_TIMEOUT_MS = 10_000;
 
-/** Until the player is ready, iOS has no asset to take thumbnails from, and `duration` is 0. */
-function waitUntilReady(player: VideoPlayer): Promise<void> {
+/**
+ * Until the video is loaded, iOS has no asset to take thumbnails from, and `duration` is 0. The `readyToPlay`
+ * status is not enough: iOS derives it from the playback buffer, and reports the duration with `sourceLoad`.
+ */
+function waitUntilLoaded(player: VideoPlayer): Promise<void> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(
-      () => settle(new Error(`Player not ready after ${LOAD_TIMEOUT_MS} ms`)),
+      () => settlePromise(new Error(`Video not loaded after ${LOAD_TIMEOUT_MS} ms`)),
       LOAD_TIMEOUT_MS,
     );
-    const subscription = player.addListener('statusChange', ({ status }) => handleStatus(status));
+    const subscriptions = [
+      player.addListener('statusChange', checkPlayer),
+      player.addListener('sourceLoad', checkPlayer),
+    ];
 
-    function settle(error?: Error): void {
+    function settlePromise(error?: Error): void {
       clearTimeout(timer);
-      subscription.remove();
+      subscriptions.forEach((subscription) => subscription.remove());
       if (error) reject(error);
       else resolve();
     }
 
-    function handleStatus(status: VideoPlayer['status']): void {
-      if (status === 'readyToPlay') settle();
-      if (status === 'error') settle(new Error('Player failed to load the video'));
+    function checkPlayer(): void {
+      if (player.status === 'error') settlePromise(new Error('Player failed to load the video'));
+      else if (player.duration > 0) settlePromise();
     }
 
-    handleStatus(player.status);
+    checkPlayer();
   });
 }
 
@@ -64,7 +70,7 @@ export function createDeviceFrameImages(): FrameImages {
     async openVideo(fileUri) {
       const player = createVideoPlayer(fileUri);
       try {
-        await waitUntilReady(player);
+        await waitUntilLoaded(player);
       } catch (error) {
         player.release();
         throw error;

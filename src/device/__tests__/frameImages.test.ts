@@ -7,7 +7,7 @@ const VIDEO_URI = 'file:///videos/race.mov';
 const cacheFile = new File(Paths.cache, 'manipulated.jpg');
 
 function createNativeObjects() {
-  const listeners = new Set<(event: { status: string }) => void>();
+  const listeners = new Map<string, () => void>();
   const thumbnail = { release: jest.fn() };
   const image = {
     release: jest.fn(),
@@ -22,13 +22,16 @@ function createNativeObjects() {
     duration: 13,
     release: jest.fn(),
     generateThumbnailsAsync: jest.fn(async () => [thumbnail]),
-    addListener(_eventName: string, listener: (event: { status: string }) => void) {
-      listeners.add(listener);
-      return { remove: () => listeners.delete(listener) };
+    addListener(eventName: string, listener: () => void) {
+      listeners.set(eventName, listener);
+      return { remove: () => listeners.delete(eventName) };
     },
   };
-  const emitStatus = (status: string) => listeners.forEach((listener) => listener({ status }));
-  return { player, thumbnail, context, image, emitStatus };
+  function emitEvent(eventName: string, changes: { status?: string; duration?: number }): void {
+    Object.assign(player, changes);
+    listeners.get(eventName)?.();
+  }
+  return { player, thumbnail, context, image, emitEvent };
 }
 
 let mockNative = createNativeObjects();
@@ -47,36 +50,44 @@ beforeEach(() => {
 });
 
 describe('openVideo', () => {
-  it('waits until the player is ready', async () => {
-    mockNative.player.status = 'loading';
-    const onOpened = jest.fn();
-    void openVideo().then(onOpened);
+  function openLoadingVideo() {
+    Object.assign(mockNative.player, { status: 'loading', duration: 0 });
+    return openVideo();
+  }
 
-    await jest.advanceTimersByTimeAsync(1000);
-    expect(onOpened).not.toHaveBeenCalled();
-    mockNative.emitStatus('readyToPlay');
+  it.each(['statusChange', 'sourceLoad'])('resolves on %s once the duration is known', async (eventName) => {
+    const opening = openLoadingVideo();
+
+    mockNative.emitEvent(eventName, { duration: 13 });
+
+    await expect(opening).resolves.toBeDefined();
+  });
+
+  it('keeps waiting when the player is ready before its duration is known', async () => {
+    const onOpened = jest.fn();
+    void openLoadingVideo().then(onOpened);
+
+    mockNative.emitEvent('statusChange', { status: 'readyToPlay' });
     await jest.advanceTimersByTimeAsync(0);
 
-    expect(onOpened).toHaveBeenCalled();
+    expect(onOpened).not.toHaveBeenCalled();
   });
 
   it('rejects and releases the player when loading fails', async () => {
-    mockNative.player.status = 'loading';
-    const opening = openVideo();
+    const opening = openLoadingVideo();
 
-    mockNative.emitStatus('error');
+    mockNative.emitEvent('statusChange', { status: 'error' });
 
     await expect(opening).rejects.toThrow('failed to load');
     expect(mockNative.player.release).toHaveBeenCalledTimes(1);
   });
 
-  it('rejects when the player never becomes ready', async () => {
-    mockNative.player.status = 'loading';
-    const opening = openVideo();
+  it('rejects when the video never loads', async () => {
+    const opening = openLoadingVideo();
 
     jest.advanceTimersByTime(10_000);
 
-    await expect(opening).rejects.toThrow('not ready after 10000 ms');
+    await expect(opening).rejects.toThrow('not loaded after 10000 ms');
   });
 
   it('releases the player on close', async () => {
