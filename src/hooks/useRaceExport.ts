@@ -10,8 +10,9 @@ import { showToast } from './showToast';
 import { useAppStores } from './useAppStores';
 import { useExclusiveAction } from './useExclusiveAction';
 import { useSetting } from './useSetting';
+import { type SheetTarget, useSheetTarget } from './useSheetTarget';
 
-export interface ExportFailure {
+interface ExportFailure {
   problem: ExportProblem;
   /** What Retry runs. */
   action: ExportAction;
@@ -20,17 +21,14 @@ export interface ExportFailure {
 export interface RaceExport {
   isRunning: boolean;
   progress: ExportProgress | undefined;
+  failureDialog: SheetTarget<ExportFailure>;
   /** Ignored while another action is running. */
   runExport(action: ExportAction): Promise<void>;
   cancelExport(): void;
 }
 
 /** Runs one export at a time. Leaving the screen cancels it, so that no share sheet opens over the camera. */
-export function useRaceExport(
-  project: Project,
-  race: RecordedRace,
-  onFailure: (failure: ExportFailure) => void,
-): RaceExport {
+export function useRaceExport(project: Project, race: RecordedRace): RaceExport {
   const { t } = useTranslation();
   const services = useServices();
   const { loadFrameTable } = useAppStores();
@@ -38,6 +36,7 @@ export function useRaceExport(
   const language = useSetting('language');
   const { isRunning, runExclusive } = useExclusiveAction();
   const [progress, setProgress] = useState<ExportProgress>();
+  const failureDialog = useSheetTarget<ExportFailure>();
   const controllerRef = useRef<AbortController | undefined>(undefined);
 
   const cancelExport = useCallback(() => {
@@ -65,8 +64,14 @@ export function useRaceExport(
     if (!problem) return;
     // After the screen is left, a dialog would cover the next one, but a failed save must still be reported.
     if (signal.aborted) showToast('error', t(`results.problem.${problem}.title`));
-    else onFailure({ problem, action });
+    else failureDialog.open({ problem, action });
   }
 
-  return { isRunning, progress, cancelExport, runExport: (action) => runExclusive(() => runAction(action)) };
+  return {
+    isRunning,
+    progress,
+    failureDialog,
+    cancelExport,
+    runExport: (action) => runExclusive(() => runAction(action)),
+  };
 }

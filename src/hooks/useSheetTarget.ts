@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 
-interface SheetTarget<Target> {
+export interface SheetTarget<Target> {
   /** Undefined until the first `open`. It outlives `close`, so the sheet keeps its content while it fades. */
   target: Target | undefined;
   isOpen: boolean;

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { type CloseTie } from '@/logic/closeTies';
+import type { CloseTie } from '@/logic/closeTies';
 import type { Language, Precision, Project, RecordedRace } from '@/logic/types';
 
 import { createFileName } from './fileName';

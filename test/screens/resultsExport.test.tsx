@@ -47,6 +47,15 @@ describe('Export PDF', () => {
     expect(screen.queryByTestId('export-progress')).toBeNull();
   });
 
+  it.each(['Status of lane 3', 'Mark reviewed'])('disables %s while it runs', async (buttonName) => {
+    const { user, services } = await renderResults();
+    pauseDecoder(services);
+
+    await user.press(getButton('Export PDF'));
+
+    expect(getButton(buttonName)).toBeDisabled();
+  });
+
   it('exports once for a double tap', async () => {
     const { services } = await renderResults();
     const button = getButton('Export PDF');

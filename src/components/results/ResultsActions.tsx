@@ -14,9 +14,9 @@ import { Button } from '@/components/Button';
 import { ToolButton } from '@/components/ToolButton';
 import { useAppStores } from '@/hooks/useAppStores';
 import { useNextHeat } from '@/hooks/useNextHeat';
-import { type ExportFailure, useRaceExport } from '@/hooks/useRaceExport';
+import type { RaceExport } from '@/hooks/useRaceExport';
 import { markRaceReviewed } from '@/logic/resultEdits';
-import type { Project, RecordedRace } from '@/logic/types';
+import type { RecordedRace } from '@/logic/types';
 import { saveVideo, sharePdf } from '@/report/exportActions';
 import { useServices } from '@/services/ServicesContext';
 import { applyOpacity } from '@/theme/colors';
@@ -28,22 +28,19 @@ import { ExportProgressCard } from './ExportProgressCard';
 import { ShareMenu } from './ShareMenu';
 
 interface ResultsActionsProps {
-  project: Project;
   race: RecordedRace;
+  raceExport: RaceExport;
   /** A column beside the table, where a bar below it would leave too little height. */
   isSidebar: boolean;
 }
 
-export function ResultsActions({ project, race, isSidebar }: ResultsActionsProps) {
+export function ResultsActions({ race, raceExport, isSidebar }: ResultsActionsProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { openNextHeat, repeatHeat } = useNextHeat(race);
   const [isShareMenuOpen, setIsShareMenuOpen] = useState(false);
-  // The last failure stays set while its dialog closes.
-  const [failure, setFailure] = useState<ExportFailure & { isOpen: boolean }>();
-  const { isRunning, progress, runExport, cancelExport } = useRaceExport(project, race, (newFailure) =>
-    setFailure({ ...newFailure, isOpen: true }),
-  );
+  const { isRunning, progress, failureDialog, runExport, cancelExport } = raceExport;
+  const failure = failureDialog.target;
 
   const exportTools = [
     {
@@ -87,7 +84,7 @@ export function ResultsActions({ project, race, isSidebar }: ResultsActionsProps
         />
       </View>
       <View style={isSidebar ? styles.buttonColumn : styles.buttonRow}>
-        <MarkReviewedButton race={race} style={buttonStyle} />
+        <MarkReviewedButton race={race} isDisabled={isRunning} style={buttonStyle} />
         <Button
           label={t('results.actions.nextHeat')}
           variant={race.status === 'reviewed' ? 'primary' : 'secondary'}
@@ -104,18 +101,24 @@ export function ResultsActions({ project, race, isSidebar }: ResultsActionsProps
       />
       {failure && (
         <ExportProblemDialog
-          isOpen={failure.isOpen}
+          isOpen={failureDialog.isOpen}
           problem={failure.problem}
           onRetry={() => void runExport(failure.action)}
-          onClose={() => setFailure({ ...failure, isOpen: false })}
+          onClose={failureDialog.close}
         />
       )}
     </View>
   );
 }
 
+interface MarkReviewedButtonProps {
+  race: RecordedRace;
+  isDisabled: boolean;
+  style: StyleProp<ViewStyle>;
+}
+
 /** Once the race is reviewed, a label holds the button's position, so that a second tap hits nothing else. */
-function MarkReviewedButton({ race, style }: { race: RecordedRace; style: StyleProp<ViewStyle> }) {
+function MarkReviewedButton({ race, isDisabled, style }: MarkReviewedButtonProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
@@ -141,6 +144,7 @@ function MarkReviewedButton({ race, style }: { race: RecordedRace; style: StyleP
     <Button
       label={t('results.actions.markReviewed')}
       icon={Check}
+      disabled={isDisabled}
       testID="mark-reviewed"
       onPress={() => void markReviewed()}
       style={style}

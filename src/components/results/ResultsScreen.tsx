@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -7,7 +6,9 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { StatusBadge } from '@/components/StatusBadge';
 import { getRacePath, navigateBack } from '@/hooks/navigation';
+import { useRaceExport } from '@/hooks/useRaceExport';
 import { useSetting } from '@/hooks/useSetting';
+import { useSheetTarget } from '@/hooks/useSheetTarget';
 import { formatAthleteName } from '@/i18n/formatAthleteName';
 import { isolateBidiText } from '@/i18n/isolateBidiText';
 import { computeResults } from '@/logic/results';
@@ -29,8 +30,8 @@ export function ResultsScreen({ project, race }: { project: Project; race: Recor
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const hasSidebar = width > height && height < MIN_STACKED_LAYOUT_HEIGHT;
-  // The lane stays set while its menu closes.
-  const [laneMenu, setLaneMenu] = useState({ isOpen: false, lane: 1 });
+  const laneMenu = useSheetTarget<number>();
+  const raceExport = useRaceExport(project, race);
 
   const rows = computeResults(race, useSetting('precision'));
   const winners = rows.filter(({ rank }) => rank === 1);
@@ -69,16 +70,25 @@ export function ResultsScreen({ project, race }: { project: Project; race: Recor
               rows={rows}
               emptyLanes={emptyLanes}
               onOpenFrame={openReview}
-              onOpenLaneMenu={(lane) => setLaneMenu({ isOpen: true, lane })}
+              // An edit would make the running export stale, and iOS cannot show its dialog over the menu.
+              areLaneMenusDisabled={raceExport.isRunning}
+              onOpenLaneMenu={laneMenu.open}
             />
             <TimingNotes race={race} rows={rows} onOpenFrame={openReview} />
           </View>
           {hasSidebar && winnerFrame}
           <ReviewHistory sessions={race.reviewSessions} />
         </ScrollView>
-        <ResultsActions project={project} race={race} isSidebar={hasSidebar} />
+        <ResultsActions race={race} raceExport={raceExport} isSidebar={hasSidebar} />
       </View>
-      <LaneStatusMenu {...laneMenu} race={race} onClose={() => setLaneMenu({ ...laneMenu, isOpen: false })} />
+      {laneMenu.target !== undefined && (
+        <LaneStatusMenu
+          isOpen={laneMenu.isOpen}
+          race={race}
+          lane={laneMenu.target}
+          onClose={laneMenu.close}
+        />
+      )}
     </Screen>
   );
 }

@@ -17,11 +17,18 @@ interface ResultsTableProps {
   rows: readonly ResultRow[];
   /** These lanes have no row, so the table ends with a button for each one's menu. */
   emptyLanes: readonly number[];
+  areLaneMenusDisabled: boolean;
   onOpenFrame(frameIndex: number | undefined): void;
   onOpenLaneMenu(lane: number): void;
 }
 
-export function ResultsTable({ rows, emptyLanes, onOpenFrame, onOpenLaneMenu }: ResultsTableProps) {
+export function ResultsTable({
+  rows,
+  emptyLanes,
+  areLaneMenusDisabled,
+  onOpenFrame,
+  onOpenLaneMenu,
+}: ResultsTableProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -40,6 +47,7 @@ export function ResultsTable({ rows, emptyLanes, onOpenFrame, onOpenLaneMenu }: 
             label={t('results.table.laneMenu', { lane: row.lane })}
             variant="plain"
             color="textSecondary"
+            disabled={areLaneMenusDisabled}
             testID={`lane-menu-${row.lane}`}
             onPress={() => onOpenLaneMenu(row.lane)}
           />
@@ -54,6 +62,7 @@ export function ResultsTable({ rows, emptyLanes, onOpenFrame, onOpenLaneMenu }: 
             <Touchable
               key={lane}
               aria-label={t('results.table.laneMenu', { lane })}
+              disabled={areLaneMenusDisabled}
               testID={`lane-menu-${lane}`}
               onPress={() => onOpenLaneMenu(lane)}
               style={styles.emptyLane}
