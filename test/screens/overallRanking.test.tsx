@@ -20,8 +20,8 @@ const HEAT_2 = buildRaceRecord({
   laneMarks: buildLaneMarks({ 1: 600 }),
 });
 
-async function openRanking(races: RaceRecord[], groupKey = '100m') {
-  return renderApp(await createSeededServices({ races }), `/projects/project-1/ranking?group=${groupKey}`);
+async function openRanking(races: RaceRecord[]) {
+  return renderApp(await createSeededServices({ races }), '/projects/project-1/ranking?group=100m');
 }
 
 it('lists the finishers of the event by time, with heat and lane, and flags the unreviewed heat', async () => {
@@ -70,8 +70,12 @@ it('shows the empty state before any heat is recorded', async () => {
   expect(screen.getByText('No times yet')).toBeOnTheScreen();
 });
 
-it('shows the not-found state for an unknown event', async () => {
-  await openRanking([HEAT_1], '400m');
+it('returns to the project once the only race of the event is renamed', async () => {
+  const { user, getPathname } = await openRanking([buildDraftRace()]);
+  await user.press(screen.getByTestId('unranked-heat'));
+  await user.paste(screen.getByTestId('event-name'), '200m Heat 1');
 
-  expect(screen.getByText('Nothing here')).toBeOnTheScreen();
+  await user.press(screen.getByTestId('save-draft'));
+
+  expect(getPathname()).toBe('/projects/project-1');
 });
