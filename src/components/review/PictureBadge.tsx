@@ -14,11 +14,11 @@ import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/theme/metrics';
 interface PictureBadgeProps {
   race: RecordedRace;
   playback: PlaybackStore;
-  isBesideBackButton: boolean;
+  isBelowBackButton: boolean;
 }
 
 /** Names what is in the picture: a replay, a bookmark or the start. */
-export function PictureBadge({ race, playback, isBesideBackButton }: PictureBadgeProps) {
+export function PictureBadge({ race, playback, isBelowBackButton }: PictureBadgeProps) {
   const { t } = useTranslation();
   const isReplaying = useStore(playback, ({ replayRange }) => replayRange !== undefined);
   const bookmark = useStore(playback, ({ mode, frameIndex }) =>
@@ -40,7 +40,7 @@ export function PictureBadge({ race, playback, isBesideBackButton }: PictureBadg
   const content = getContent();
   if (!content) return null;
   return (
-    <View testID="picture-badge" style={[styles.badge, isBesideBackButton && styles.besideBackButton]}>
+    <View testID="picture-badge" style={[styles.badge, isBelowBackButton && styles.belowBackButton]}>
       <content.Icon size={14} color={content.color} />
       <AppText variant="captionStrong" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.text}>
         {content.text}
@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
     backgroundColor: VIDEO_COLORS.controlBackground,
     pointerEvents: 'none',
   },
-  besideBackButton: { top: 17, left: TOUCH_TARGET_SIZE + SPACING.lg, maxWidth: '32%' },
+  belowBackButton: { top: TOUCH_TARGET_SIZE + SPACING.lg },
   text: { flexShrink: 1, color: PALETTES.dark.textPrimary },
 });

@@ -76,7 +76,7 @@ export function OverlayReadout(props: ReadoutProps) {
   const precision = useSetting('precision');
   return (
     <ColorSchemeContext value="dark">
-      <View style={styles.overlay}>
+      <View style={[styles.overlay, precision === 'hundredth' && styles.overlayRow]}>
         <RaceClock {...props} variant={precision === 'frame' ? 'number' : 'numberLarge'} />
         <View>
           <FrameDetails playback={props.playback} />
@@ -101,16 +101,18 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: SPACING.sm,
     bottom: SPACING.sm,
-    // It wraps before it reaches the middle of the picture, where the line usually is.
-    maxWidth: '42%',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: SPACING.md,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.field,
     backgroundColor: VIDEO_COLORS.controlBackground,
     pointerEvents: 'none',
+  },
+  // It wraps before it reaches the middle of the picture, where the line usually is.
+  overlayRow: {
+    maxWidth: '46%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
   },
 });

@@ -60,7 +60,13 @@ export function ReviewHeader({ race, hasActions, onOpenMenu }: HeaderProps & { h
     <View style={styles.header}>
       <BackButton race={race} variant="plain" />
       <View style={styles.titles}>
-        <AppText variant="heading" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.1}>
+        <AppText
+          variant="heading"
+          role="heading"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          maxFontSizeMultiplier={1.1}
+        >
           {race.eventName}
         </AppText>
         <AppText variant="small" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.15}>

@@ -63,7 +63,7 @@ export function ReviewWorkspace(props: ReviewWorkspaceProps) {
           />
           {!draftLine && isReady && (
             <>
-              <PictureBadge race={race} playback={playback} isBesideBackButton={!hasHeader} />
+              <PictureBadge race={race} playback={playback} isBelowBackButton={!hasHeader} />
               {!hasHeader && <OverlayReadout race={race} playback={playback} />}
               {overlayHeader}
             </>
