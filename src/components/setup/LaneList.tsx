@@ -37,7 +37,7 @@ export function LaneList({ form, race, scrollViewRef, onChange, onFocus }: LaneL
     return (
       <LaneRow
         lane={lane}
-        name={entry.name}
+        initialName={entry.name}
         isEmpty={getEntryStatus(race, entry, lane) === 'empty'}
         isMovable={form.laneCount > 1}
         inputRef={(input) => void inputsByLaneRef.current.set(lane, input)}

@@ -16,7 +16,7 @@ import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/theme/metrics';
 
 interface LaneRowProps {
   lane: number;
-  name: string;
+  initialName: string;
   isEmpty: boolean;
   isMovable: boolean;
   inputRef: Ref<TextInput>;
@@ -29,7 +29,7 @@ interface LaneRowProps {
 
 export function LaneRow({
   lane,
-  name,
+  initialName,
   isEmpty,
   isMovable,
   inputRef,
@@ -41,6 +41,9 @@ export function LaneRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
+  // `Sortable.Grid` passes new props one commit late. A `value` that late makes the input restore its previous
+  // text after each key, which moves the caret and cancels IME composition.
+  const [name, setName] = useState(initialName);
   const [isFocused, setIsFocused] = useState(false);
   const errorMessage = formatTextError(getAthleteNameError(name), MAX_NAME_LENGTH, t);
 
@@ -61,7 +64,10 @@ export function LaneRow({
           aria-label={t('setup.athleteName', { lane })}
           placeholder={isEmpty ? t('setup.emptyLane') : t('common.lane', { lane })}
           value={name}
-          onChangeText={onChangeName}
+          onChangeText={(text) => {
+            setName(text);
+            onChangeName(text);
+          }}
           onFocus={() => {
             setIsFocused(true);
             onFocus();
