@@ -29,7 +29,7 @@ export function useRecording(raceId: string): { recording: RecordingState; recor
     };
   }, [system, recordingStore]);
 
-  // Neither of these is worth failing a recording for.
+  // A rejected keep-awake or orientation request must not fail the recording.
   useEffect(() => {
     void Promise.allSettled([system.setKeepAwake(true)]);
     return () => void Promise.allSettled([system.setKeepAwake(false)]);

@@ -68,7 +68,7 @@ export function createRecordingStore(context: RecordingStoreContext): RecordingS
     setState(state, true);
   }
 
-  async function save(pending: PendingRecording, cause: StopCause): Promise<void> {
+  async function savePendingRecording(pending: PendingRecording, cause: StopCause): Promise<void> {
     enterState({ phase: 'saving', pending, cause });
     const outcome = await saveRecording(context, pending, closedVideoUris.has(pending.videoUri));
     if (outcome.status === 'saved') enterState({ phase: 'saved', race: outcome.race, cause });
@@ -81,10 +81,10 @@ export function createRecordingStore(context: RecordingStoreContext): RecordingS
     const state = store.getState();
     if (!('pending' in state) || state.pending.videoUri !== videoUri || state.phase === 'saving') return;
     const unrequestedCause = end === 'finished' || end === 'error' ? 'interrupted' : end;
-    void save(state.pending, 'cause' in state ? state.cause : unrequestedCause);
+    void savePendingRecording(state.pending, 'cause' in state ? state.cause : unrequestedCause);
   }
 
-  /** The recorder rejects when it has ended already. Its end or the timeout leads on either way. */
+  /** The recorder rejects when it has ended already. `onEnd` or the timeout then starts the save. */
   function requestStop(recorder: Recording): void {
     void Promise.allSettled([recorder.stop()]);
   }
@@ -92,7 +92,10 @@ export function createRecordingStore(context: RecordingStoreContext): RecordingS
   function stopRecording(cause: StopCause): void {
     const state = store.getState();
     if (state.phase !== 'starting' && state.phase !== 'recording') return;
-    enterState({ phase: 'stopping', pending: state.pending, cause }, () => void save(state.pending, cause));
+    enterState(
+      { phase: 'stopping', pending: state.pending, cause },
+      () => void savePendingRecording(state.pending, cause),
+    );
     if (state.phase === 'recording') requestStop(state.recorder);
   }
 
@@ -109,7 +112,7 @@ export function createRecordingStore(context: RecordingStoreContext): RecordingS
         : undefined;
     if (maxSizeBytes === 0) return enterState({ phase: 'idle', failure: 'storageFull' });
 
-    // The race will not wait, so recording goes ahead even if this write fails.
+    // A failed write must not prevent the recording, because a race cannot be repeated.
     await storePendingRecording(context, pending);
     if (!isStarting(pending)) return handleRecorderEnd(pending.videoUri, 'startFailed');
     const recorder = await session.startRecording({
@@ -145,7 +148,7 @@ export function createRecordingStore(context: RecordingStoreContext): RecordingS
 
     async retrySave() {
       const state = store.getState();
-      if (state.phase === 'saveFailed') await save(state.pending, state.cause);
+      if (state.phase === 'saveFailed') await savePendingRecording(state.pending, state.cause);
     },
 
     async discardUnsavedRecording() {

@@ -24,7 +24,7 @@ export const camera: Messages['camera'] = {
   },
   tip: {
     title: 'Der beste Standort',
-    message: 'Erhöht, genau auf Zielhöhe, mit Stativ. Zieh dann die Linie auf die Zielmarkierung.',
+    message: 'Erhöht, genau auf Zielhöhe, mit Stativ. Zieh dann die Linie auf die Ziellinie der Bahn.',
     dismiss: 'Tipp ausblenden',
   },
   permission: {
@@ -49,7 +49,7 @@ export const camera: Messages['camera'] = {
   },
   cameraFailed: {
     title: 'Die Kamera startet nicht',
-    message: 'Schließe andere Apps, die die Kamera nutzen, und versuch es noch einmal.',
+    message: 'Schließe andere Apps, die die Kamera nutzen, und versuche es erneut.',
   },
   notice: {
     dismiss: 'Ausblenden',
@@ -69,7 +69,7 @@ export const camera: Messages['camera'] = {
   },
   saveFailed: {
     title: 'Noch nicht gespeichert',
-    message: 'Das Video ist noch auf diesem Telefon. Prüfe den freien Speicher und versuch es noch einmal.',
+    message: 'Das Video ist noch auf diesem Telefon. Prüfe den freien Speicher und versuche es erneut.',
     discard: 'Aufnahme verwerfen',
   },
   discard: {
