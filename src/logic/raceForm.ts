@@ -1,5 +1,6 @@
 import { clampNumber } from './clamp';
 import { DEFAULT_FRAME_RATE, LANE_RANGE, MAX_NAME_LENGTH } from './constants';
+import { validateEventName } from './eventGroups';
 import { applyResultChanges } from './race';
 import { findLaneMark } from './results';
 import { type TextError, validateText } from './textValidation';
@@ -54,10 +55,6 @@ export function moveEntry(entries: readonly LaneEntry[], fromLane: number, toLan
   return movedEntries;
 }
 
-export function getEventNameError(eventName: string): TextError | undefined {
-  return validateText(eventName, { maxLength: MAX_NAME_LENGTH, isRequired: true });
-}
-
 export function getAthleteNameError(name: string): TextError | undefined {
   return validateText(name, { maxLength: MAX_NAME_LENGTH });
 }
@@ -68,7 +65,7 @@ export function getActiveEntries({ entries, laneCount }: RaceForm): LaneEntry[] 
 
 export function isRaceFormValid(form: RaceForm): boolean {
   return (
-    !getEventNameError(form.eventName) &&
+    !validateEventName(form.eventName) &&
     !getActiveEntries(form).some(({ name }) => getAthleteNameError(name))
   );
 }

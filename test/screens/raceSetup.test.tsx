@@ -124,3 +124,13 @@ it('removes the marks above a lower lane count once confirmed', async () => {
 
   expect(await readStoredRace(services)).toMatchObject({ laneCount: 2, laneMarks: [{ lane: 1 }] });
 });
+
+it('does not count the heat suffix towards the length of the event name', async () => {
+  const eventName = `${'W'.repeat(60)} Heat 2`;
+  const { services, user } = await openNewRace();
+
+  await user.paste(screen.getByLabelText('Event name'), eventName);
+  await user.press(getButton('Save draft'));
+
+  expect(await readStoredRace(services, 'id-1')).toMatchObject({ eventName });
+});

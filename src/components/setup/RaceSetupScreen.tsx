@@ -16,7 +16,7 @@ import { getProjectPath, navigateBack } from '@/hooks/navigation';
 import { useRaceSetup } from '@/hooks/useRaceSetup';
 import { formatTextError } from '@/i18n/formatTextError';
 import { MAX_NAME_LENGTH } from '@/logic/constants';
-import { getEventNameError } from '@/logic/raceForm';
+import { validateEventName } from '@/logic/eventGroups';
 import type { Project, RaceRecord } from '@/logic/types';
 import { SPACING } from '@/theme/metrics';
 
@@ -36,7 +36,7 @@ export function RaceSetupScreen({ project, race }: { project: Project; race?: Ra
   const eventNameRef = useRef<TextInput>(null);
   const { contentRef, revealField, onViewportLayout } = useFocusedFieldScroll(scrollViewRef);
   const isRecorded = race !== undefined && race.status !== 'draft';
-  const eventNameError = getEventNameError(form.eventName);
+  const eventNameError = validateEventName(form.eventName);
   const visibleEventNameError = wasSubmitted || eventNameError === 'tooLong' ? eventNameError : undefined;
 
   function handleSubmit(destination: 'back' | 'camera') {
