@@ -6,10 +6,11 @@ export function getCameraVideo(page: Page): Locator {
   return getByTestId(page, 'camera-preview').locator('video');
 }
 
-/** Resolves once the recorder has its first frames. */
+/** Resolves once Start and Stop are enabled. */
 export async function startRecording(page: Page): Promise<void> {
   await getByTestId(page, 'toggle-recording').click();
   await expect(getByTestId(page, 'start-race')).toBeEnabled();
+  await expect(getByTestId(page, 'toggle-recording')).toBeEnabled();
 }
 
 /** Resolves once Review shows the video. */
