@@ -3,6 +3,7 @@ import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { FLOATING_BUTTON_INSET } from '@/components/projects/FloatingButton';
+import { ListCell } from '@/components/projects/ListCell';
 import { useSheetTarget } from '@/hooks/useSheetTarget';
 import { type EventGroup, groupRacesByEvent } from '@/logic/eventGroups';
 import type { RaceRecord } from '@/logic/types';
@@ -46,6 +47,7 @@ export function RaceList({ projectId, races, header }: RaceListProps) {
         data={items}
         keyExtractor={getItemKey}
         getItemType={({ type }) => type}
+        CellRendererComponent={ListCell}
         contentContainerStyle={styles.content}
         ListHeaderComponent={header}
         renderItem={({ item }) =>

@@ -9,6 +9,7 @@ import type { Project } from '@/logic/types';
 import { SPACING } from '@/theme/metrics';
 
 import { FLOATING_BUTTON_INSET } from './FloatingButton';
+import { ListCell } from './ListCell';
 import { ProjectCard } from './ProjectCard';
 import { SwipeToDelete } from './SwipeToDelete';
 
@@ -39,6 +40,7 @@ export function ProjectList({ summaries, savedProject, onOpenMenu, onDelete }: P
       ref={listRef}
       data={summaries}
       keyExtractor={({ project }) => project.id}
+      CellRendererComponent={ListCell}
       // By default the list holds its first row in place, which would hide a project inserted above it.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
