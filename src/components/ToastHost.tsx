@@ -8,14 +8,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { createStore, useStore } from 'zustand';
 
-import { type ToastKind, type ToastMessage, toastStore } from '@/hooks/showToast';
+import { hideToast, type ToastKind, toastStore } from '@/hooks/showToast';
 import type { ColorName } from '@/theme/colors';
 import { createThemedStyles, useColors } from '@/theme/ColorSchemeContext';
 import { RADIUS, SPACING } from '@/theme/metrics';
 
 import { AppText } from './AppText';
-
-const VISIBILITY_MS: Record<ToastKind, number> = { success: 2500, info: 5000, error: 5000 };
 
 const APPEARANCES: Record<ToastKind, { icon: LucideIcon; color: ColorName }> = {
   success: { icon: CircleCheck, color: 'success' },
@@ -60,11 +58,7 @@ function registerHost(hostId: string): void {
 function unregisterHost(hostId: string): void {
   const hostIds = hostStore.getState().hostIds.filter((id) => id !== hostId);
   hostStore.setState({ hostIds });
-  if (hostIds.length === 0) toastStore.setState({ toast: undefined });
-}
-
-function clearToast(hiddenToast: ToastMessage): void {
-  if (toastStore.getState().toast === hiddenToast) toastStore.setState({ toast: undefined });
+  if (hostIds.length === 0) hideToast();
 }
 
 function CurrentToast() {
@@ -72,13 +66,8 @@ function CurrentToast() {
   const { toast } = useStore(toastStore);
 
   useEffect(() => {
-    if (!toast) return;
-    Toast.show({
-      type: toast.kind,
-      text1: toast.text,
-      visibilityTime: VISIBILITY_MS[toast.kind],
-      onHide: () => clearToast(toast),
-    });
+    if (toast) Toast.show({ type: toast.kind, text1: toast.text, autoHide: false });
+    else Toast.hide();
   }, [toast]);
 
   return <Toast config={TOAST_CONFIG} topOffset={insets.top + SPACING.sm} />;

@@ -2,14 +2,19 @@ import { createStore } from 'zustand/vanilla';
 
 export type ToastKind = 'success' | 'info' | 'error';
 
-export interface ToastMessage {
-  kind: ToastKind;
-  text: string;
+const VISIBILITY_MS: Record<ToastKind, number> = { success: 2500, info: 5000, error: 5000 };
+
+/** The current toast. It and its timeout are held outside the hosts, which come and go with sheets. */
+export const toastStore = createStore<{ toast?: { kind: ToastKind; text: string } }>(() => ({}));
+let hideTimer: ReturnType<typeof setTimeout> | undefined;
+
+export function hideToast(): void {
+  clearTimeout(hideTimer);
+  toastStore.setState({ toast: undefined });
 }
 
-/** The current toast. It is held outside the hosts, so that it survives a sheet opening or closing. */
-export const toastStore = createStore<{ toast?: ToastMessage }>(() => ({}));
-
 export function showToast(kind: ToastKind, text: string): void {
+  clearTimeout(hideTimer);
+  hideTimer = setTimeout(hideToast, VISIBILITY_MS[kind]);
   toastStore.setState({ toast: { kind, text } });
 }

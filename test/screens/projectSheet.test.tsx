@@ -87,6 +87,18 @@ describe('saving', () => {
     expect(await readStoredProjects(services)).toMatchObject([{ name: 'Gala' }]);
   });
 
+  it('removes the write error once a retry succeeds', async () => {
+    const { user, services } = await openNewProjectSheet();
+    jest.spyOn(services.keyValueStore, 'setValue').mockRejectedValueOnce(new Error('Disk full'));
+    await user.paste(screen.getByLabelText('Name'), 'Gala');
+    await user.press(getButton('Save'));
+    await screen.findByText(/That change was not saved/);
+
+    await user.press(getButton('Save'));
+
+    expect(screen.queryByText(/That change was not saved/)).toBeNull();
+  });
+
   it('updates the edited project', async () => {
     const { user, services } = await openEditSheet();
     await user.paste(screen.getByLabelText('Name'), 'Autumn Sports Day');

@@ -60,6 +60,17 @@ it('does not repeat an expired toast when a sheet opens', () => {
   expect(screen.queryByRole('alert')).toBeNull();
 });
 
+it('does not extend the timeout when a sheet opens', () => {
+  render(<Hosts isSheetOpen={false} />);
+  act(() => showToast('success', 'Saved'));
+  act(() => jest.advanceTimersByTime(SUCCESS_VISIBILITY_MS - 1));
+
+  screen.rerender(<Hosts isSheetOpen />);
+  act(() => jest.advanceTimersByTime(1));
+
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
 it('restarts the timeout when the same text is shown again', () => {
   render(<Hosts isSheetOpen={false} />);
   act(() => showToast('success', 'Saved'));

@@ -6,6 +6,7 @@ import { Button } from '@/components/Button';
 import { DiscardDialog } from '@/components/DiscardDialog';
 import { Sheet } from '@/components/Sheet';
 import { TextField } from '@/components/TextField';
+import { hideToast } from '@/hooks/showToast';
 import { useAppStores } from '@/hooks/useAppStores';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { convertTimestampToDate } from '@/i18n/dates';
@@ -61,6 +62,8 @@ export function ProjectSheet({ project, onSaved, onDismissed }: ProjectSheetProp
       ? library.updateProject(project.id, details)
       : library.createProject(details));
     if (!savedProject) return;
+    // The error of an earlier attempt is no longer true.
+    hideToast();
     isSavedRef.current = true;
     setIsOpen(false);
     onSaved?.(savedProject);
