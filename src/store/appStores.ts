@@ -21,7 +21,9 @@ export function createAppStores(
   services: StoreDependencies['services'] & Pick<Services, 'keyValueStore'>,
   onWriteFailure: StoreDependencies['onWriteFailure'],
 ): AppStores {
+  const unsavedRecordings = new Map<string, PendingRecording>();
   const dependencies = {
+    unsavedRecordings,
     services,
     repository: createRepository(services.keyValueStore),
     enqueueTask: createSerialQueue(),
@@ -31,6 +33,6 @@ export function createAppStores(
     library: createLibraryStore(dependencies),
     settings: createSettingsStore(dependencies),
     loadFrameTable: createFrameTableCache(services.videoFiles),
-    unsavedRecordings: new Map(),
+    unsavedRecordings,
   };
 }

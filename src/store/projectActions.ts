@@ -2,7 +2,7 @@ import type { Project, ProjectDetails } from '@/logic/types';
 import { purgeRecords } from '@/storage/deletion';
 
 import { addRecords, type LibraryApi, removeRecords, selectProjectRaces } from './libraryState';
-import { attemptWrite, type StoreDependencies } from './storeDependencies';
+import { attemptWrite, includeUnsavedRecording, type StoreDependencies } from './storeDependencies';
 
 /** Each action resolves undefined or false when its write fails; the failure has then been reported. */
 export interface ProjectActions {
@@ -47,7 +47,9 @@ export function createProjectActions(
         const tombstone = { ...project, deletedAt: services.getTimestampMs() };
         if (!(await attemptWrite(repository.putProject(tombstone), dependencies))) return false;
 
-        const races = selectProjectRaces(state, projectId);
+        const races = selectProjectRaces(state, projectId).map((race) =>
+          includeUnsavedRecording(race, dependencies),
+        );
         setState({
           projects: removeRecords(state.projects, [project]),
           races: removeRecords(state.races, races),

@@ -11,7 +11,7 @@ import type {
 import { purgeRecords } from '@/storage/deletion';
 
 import { addRecords, type LibraryApi, removeRecords } from './libraryState';
-import { attemptWrite, type StoreDependencies } from './storeDependencies';
+import { attemptWrite, includeUnsavedRecording, type StoreDependencies } from './storeDependencies';
 
 /** `writeFailed` has already been reported when the caller receives it. */
 export type StoreFailure = Rejection<'writeFailed' | 'raceNotFound'>;
@@ -109,8 +109,9 @@ export function createRaceActions(
 
     deleteRace: (raceId) =>
       enqueueTask(async () => {
-        const race = getState().races.get(raceId);
-        if (!race) return true;
+        const storedRace = getState().races.get(raceId);
+        if (!storedRace) return true;
+        const race = includeUnsavedRecording(storedRace, dependencies);
         if (!(await writeRace({ ...race, deletedAt: services.getTimestampMs() }))) return false;
 
         setState({ races: removeRecords(getState().races, [race]) });

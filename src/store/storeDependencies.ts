@@ -1,3 +1,4 @@
+import type { PendingRecording, RaceRecord } from '@/logic/types';
 import type { Services } from '@/services/services';
 import type { Repository } from '@/storage/repository';
 import type { EnqueueTask } from '@/storage/serialQueue';
@@ -7,6 +8,7 @@ export interface StoreDependencies {
   repository: Repository;
   /** The one queue through which every load and write passes. */
   enqueueTask: EnqueueTask;
+  unsavedRecordings: ReadonlyMap<string, PendingRecording>;
   onWriteFailure(error: unknown): void;
 }
 
@@ -22,4 +24,12 @@ export async function attemptWrite(
     onWriteFailure(error);
     return false;
   }
+}
+
+/** The race with a recording that is held only in memory, so that deleting the race deletes that file too. */
+export function includeUnsavedRecording(
+  race: RaceRecord,
+  { unsavedRecordings }: StoreDependencies,
+): RaceRecord {
+  return { ...race, pendingRecording: unsavedRecordings.get(race.id) ?? race.pendingRecording };
 }

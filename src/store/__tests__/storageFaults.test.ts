@@ -147,3 +147,17 @@ it('deletes the pending and obsolete videos of a race with it', async () => {
 
   expect(listContents(services)).toEqual(['project:project-1']);
 });
+
+it.each([
+  ['deleteRace', 'race-1'],
+  ['deleteProject', 'project-1'],
+] as const)('%s deletes a recording that is held only in memory', async (actionName, id) => {
+  const services = await createTwoProjects();
+  const { library, unsavedRecordings } = await launchStores(services);
+  services.videoFiles.files.set('unsaved.mp4', { sizeBytes: 1 });
+  unsavedRecordings.set('race-1', { videoUri: 'unsaved.mp4', finishLine: buildFinishLine() });
+
+  await library[actionName](id);
+
+  expect(services.videoFiles.files.has('unsaved.mp4')).toBe(false);
+});
