@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useSheetSelection } from '@/hooks/useSheetSelection';
@@ -7,6 +8,7 @@ import { createThemedStyles, useColors } from '@/theme/ColorSchemeContext';
 import { RADIUS, SPACING } from '@/theme/metrics';
 
 import { AppText } from './AppText';
+import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Touchable } from './Touchable';
 
@@ -32,9 +34,14 @@ interface ActionMenuProps {
 
 /** Keep it mounted while it closes, or the selected action never runs. */
 export function ActionMenu({ isOpen, title, actions, onClose }: ActionMenuProps) {
+  const { t } = useTranslation();
   const { selectAction, runSelectedAction } = useSheetSelection(onClose);
+  // Cancel lifts a destructive row above the position of its confirmation's buttons, so a double tap cannot confirm.
+  const footer = actions.some(({ isDestructive }) => isDestructive) ? (
+    <Button label={t('common.cancel')} variant="secondary" onPress={onClose} />
+  ) : undefined;
   return (
-    <Sheet isOpen={isOpen} title={title} onClose={onClose} onDismissed={runSelectedAction}>
+    <Sheet isOpen={isOpen} title={title} onClose={onClose} onDismissed={runSelectedAction} footer={footer}>
       <View>
         {actions.map((action) => (
           <ActionRow key={action.label} action={action} onPress={() => selectAction(action.onSelect)} />
