@@ -27,7 +27,7 @@ export function createTestServices() {
     pdfPrinter: createFakePdfPrinter(),
     shareSheet: createFakeShareSheet(),
     photoLibrary: createFakePhotoLibrary(),
-    filePicker: createFakeFilePicker(videoFiles),
+    filePicker: createFakeFilePicker(),
     system: createFakeSystem(),
     getTimestampMs: () => timestampMs++,
     createId: () => `id-${++idCount}`,

@@ -15,6 +15,9 @@ export function createFakeSystem({ failures }: PreviewParameters): SystemService
     lockOrientation: async () => undefined,
     unlockOrientation: async () => undefined,
     setKeepAwake: async () => undefined,
+    setAppearance(appearance) {
+      document.documentElement.style.colorScheme = appearance === 'system' ? 'light dark' : appearance;
+    },
     playHaptic: () => undefined,
     getLocale: () => ({
       languageCodes: navigator.languages.map((tag) => new Intl.Locale(tag).language),

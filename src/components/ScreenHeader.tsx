@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
+import { useIsWindowShort } from '@/hooks/useIsWindowShort';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/theme/metrics';
 
 import { AppText } from './AppText';
@@ -26,6 +28,11 @@ export function ScreenHeader({ title, subtitle, onBack, children }: ScreenHeader
   const { width, fontScale } = useWindowDimensions();
   const largeTitleWidth = title.length * LARGE_CHARACTER_WIDTH * Math.min(fontScale, MAX_TITLE_SCALE);
   const isTitleLong = largeTitleWidth > Math.min(width, MAX_CONTENT_WIDTH) - BUTTONS_WIDTH;
+  const isWindowShort = useIsWindowShort();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  // Above a landscape keyboard there is room for one field and its action only.
+  if (isWindowShort && isKeyboardVisible) return null;
+
   return (
     <View style={styles.header}>
       <IconButton

@@ -4,7 +4,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { openSettings } from 'expo-linking';
 import { getLocales } from 'expo-localization';
 import * as ScreenOrientation from 'expo-screen-orientation';
-import { AppState, Platform } from 'react-native';
+import { Appearance, AppState, Platform } from 'react-native';
 
 import type { HapticKind, SystemService } from '@/services/system';
 
@@ -39,6 +39,8 @@ export function createDeviceSystem(): SystemService {
     unlockOrientation: () => ScreenOrientation.unlockAsync(),
     setKeepAwake: (isEnabled) =>
       isEnabled ? activateKeepAwakeAsync(KEEP_AWAKE_TAG) : deactivateKeepAwake(KEEP_AWAKE_TAG),
+    setAppearance: (appearance) =>
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
     // A phone without a vibration motor rejects, which must not affect the action that was confirmed.
     playHaptic: (kind) => void Promise.allSettled([HAPTIC_PLAYERS[kind]()]),
     getLocale() {

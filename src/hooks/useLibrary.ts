@@ -7,7 +7,7 @@ import { type LibraryState, selectProjectRaces } from '@/store/libraryState';
 import { useAppStores } from './useAppStores';
 
 /** `selectValue` must return a stored reference or a primitive, not a new object. */
-export function useLibrary<Value>(selectValue: (state: LibraryState) => Value): Value {
+function useLibrary<Value>(selectValue: (state: LibraryState) => Value): Value {
   return useStore(useAppStores().library, selectValue);
 }
 

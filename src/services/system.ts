@@ -1,3 +1,5 @@
+import type { Appearance } from '@/logic/types';
+
 /** `inactive` is a transient loss of focus, such as the notification shade; the app is still on screen. */
 export type AppState = 'active' | 'inactive' | 'background';
 
@@ -12,6 +14,8 @@ export interface SystemService {
   lockOrientation(): Promise<void>;
   unlockOrientation(): Promise<void>;
   setKeepAwake(isEnabled: boolean): Promise<void>;
+  /** Applies to what the system draws: its navigation bar, share sheet and prompts. */
+  setAppearance(appearance: Appearance): void;
   playHaptic(kind: HapticKind): void;
   /** `languageCodes` is in order of preference. `regionCode` is ISO 3166-1 alpha-2. */
   getLocale(): { languageCodes: string[]; regionCode: string | null };

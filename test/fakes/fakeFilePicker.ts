@@ -1,7 +1,5 @@
 import type { FilePicker } from '@/services/filePicker';
 
-import type { InMemoryVideoFiles } from './inMemoryVideoFiles';
-
 export interface FakeFilePicker extends FilePicker {
   /** What the user picks next. Null cancels. */
   file: { name: string; bytes: Uint8Array } | null;
@@ -10,7 +8,7 @@ export interface FakeFilePicker extends FilePicker {
   copyCount: number;
 }
 
-export function createFakeFilePicker(_videoFiles: InMemoryVideoFiles): FakeFilePicker {
+export function createFakeFilePicker(): FakeFilePicker {
   const picker: FakeFilePicker = {
     file: null,
     shouldFailRead: false,

@@ -1,3 +1,4 @@
+import type { Appearance } from '@/logic/types';
 import type { AppState, HapticKind, SystemService } from '@/services/system';
 
 export interface FakeSystem extends SystemService {
@@ -6,6 +7,7 @@ export interface FakeSystem extends SystemService {
   openSettingsCount: number;
   isOrientationLocked: boolean;
   isKeptAwake: boolean;
+  appearance?: Appearance;
   emitAppState(state: AppState): void;
 }
 
@@ -33,6 +35,9 @@ export function createFakeSystem(): FakeSystem {
     },
     async setKeepAwake(isEnabled) {
       system.isKeptAwake = isEnabled;
+    },
+    setAppearance(appearance) {
+      system.appearance = appearance;
     },
     playHaptic: (kind) => system.playedHaptics.push(kind),
     getLocale: () => system.locale,

@@ -60,3 +60,11 @@ it.each([
 
   expect(screen.getByText('Nothing here')).toBeOnTheScreen();
 });
+
+it('applies the stored appearance to the system surfaces', async () => {
+  const services = await createSeededServices({ settings: { appearance: 'light' } });
+
+  await renderApp(services);
+
+  expect(services.system.appearance).toBe('light');
+});

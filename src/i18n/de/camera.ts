@@ -30,7 +30,7 @@ export const camera: Messages['camera'] = {
   permission: {
     title: 'Kamera erlauben',
     message:
-      'Finishframe filmt den Zieleinlauf und nimmt das Startsignal auf. Die Videos bleiben auf diesem Telefon.',
+      'Finishframe filmt den Zieleinlauf und nimmt das Startsignal auf. Die Videos bleiben auf diesem Gerät.',
   },
   cameraDenied: {
     title: 'Kein Zugriff auf die Kamera',
@@ -69,7 +69,7 @@ export const camera: Messages['camera'] = {
   },
   saveFailed: {
     title: 'Noch nicht gespeichert',
-    message: 'Das Video ist noch auf diesem Telefon. Prüfe den freien Speicher und versuche es erneut.',
+    message: 'Das Video ist noch auf diesem Gerät. Prüfe den freien Speicher und versuche es erneut.',
     discard: 'Aufnahme verwerfen',
   },
   discard: {

@@ -4,13 +4,13 @@ export const launch: Messages['launch'] = {
   goToProjects: 'Zu den Projekten',
   loadFailed: {
     title: 'Deine Rennen konnten nicht geöffnet werden',
-    message: 'Der Speicher des Telefons hat nicht geantwortet. Es wurde nichts geändert oder gelöscht.',
+    message: 'Der Speicher des Geräts hat nicht geantwortet. Es wurde nichts geändert oder gelöscht.',
   },
   unreadable: {
     title_one: '{{count}} Eintrag ist nicht lesbar',
     title_other: '{{count}} Einträge sind nicht lesbar',
     message:
-      'Alles andere ist da. Die beschädigten Daten und ihre Videos bleiben unverändert auf diesem Telefon.',
+      'Alles andere ist da. Die beschädigten Daten und ihre Videos bleiben unverändert auf diesem Gerät.',
   },
   recovered: {
     title: 'Aufnahme wiederhergestellt',
@@ -25,7 +25,7 @@ export const launch: Messages['launch'] = {
   unsaved: {
     title: 'Aufnahme noch nicht gespeichert',
     message:
-      'Das Video von {{eventName}} ist noch auf diesem Telefon, konnte aber nicht gespeichert werden. Öffne das Rennen, um es erneut zu versuchen.',
+      'Das Video von {{eventName}} ist noch auf diesem Gerät, konnte aber nicht gespeichert werden. Öffne das Rennen, um es erneut zu versuchen.',
   },
   openRace: 'Rennen öffnen',
   notFound: {
