@@ -11,7 +11,7 @@ import { IconMedallion } from '@/components/IconMedallion';
 import { Logo } from '@/components/Logo';
 import { Screen } from '@/components/Screen';
 import { StateMessage } from '@/components/StateMessage';
-import { useLaunch } from '@/hooks/useLaunch';
+import { useLaunch } from '@/hooks/app/useLaunch';
 import { PALETTES } from '@/theme/colors';
 import { FONT_ASSETS } from '@/theme/fonts';
 

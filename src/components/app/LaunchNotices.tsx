@@ -5,9 +5,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '@/components/Dialog';
+import type { LaunchNotice } from '@/hooks/app/useLaunch';
 import { useOpenRace } from '@/hooks/navigation';
 import { useAppStores } from '@/hooks/useAppStores';
-import type { LaunchNotice } from '@/hooks/useLaunch';
 
 /** Shows what the launch found, one dialog after another. */
 export function LaunchNotices({ notices }: { notices: readonly LaunchNotice[] }) {

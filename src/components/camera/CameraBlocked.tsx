@@ -13,7 +13,7 @@ import { IconMedallion } from '@/components/IconMedallion';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { StateMessage } from '@/components/StateMessage';
-import type { CameraBlocker } from '@/hooks/useCameraAccess';
+import type { CameraBlocker } from '@/hooks/camera/useCameraAccess';
 import { useServices } from '@/services/ServicesContext';
 
 const ICONS: Record<CameraBlocker, LucideIcon> = {

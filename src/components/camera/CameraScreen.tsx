@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Dialog } from '@/components/Dialog';
-import { useCameraAccess } from '@/hooks/useCameraAccess';
-import { useCameraExit } from '@/hooks/useCameraExit';
-import { type FramingControls, useFraming } from '@/hooks/useFraming';
-import { useRecording } from '@/hooks/useRecording';
+import { useCameraAccess } from '@/hooks/camera/useCameraAccess';
+import { useCameraExit } from '@/hooks/camera/useCameraExit';
+import { type FramingControls, useFraming } from '@/hooks/camera/useFraming';
+import { useRecording } from '@/hooks/camera/useRecording';
 import type { RaceRecord } from '@/logic/types';
 import type { RecordingState, RecordingStore } from '@/store/recordingStore';
 import { VIDEO_COLORS } from '@/theme/colors';

@@ -8,7 +8,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { FinishLineEditor } from '@/components/FinishLineEditor';
 import { FinishLineOverlay } from '@/components/FinishLineOverlay';
-import type { FramingControls } from '@/hooks/useFraming';
+import type { FramingControls } from '@/hooks/camera/useFraming';
 import { scaleZoom } from '@/logic/cameraSetup';
 import { getMidpoint, getVisibleSegment, type Viewport } from '@/logic/finishLineEditing';
 import { getLineSegment, type Point, type Rect } from '@/logic/frameGeometry';

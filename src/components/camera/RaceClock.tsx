@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { useRecordedDurationMs } from '@/hooks/useRecordedDurationMs';
+import { useRecordedDurationMs } from '@/hooks/camera/useRecordedDurationMs';
 import { formatStopwatchTime } from '@/logic/stopwatch';
 import type { Recording } from '@/services/camera';
 import { PALETTES } from '@/theme/colors';

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
-import { useRecordedDurationMs } from '@/hooks/useRecordedDurationMs';
+import { useRecordedDurationMs } from '@/hooks/camera/useRecordedDurationMs';
 import type { Recording } from '@/services/camera';
 import { PALETTES } from '@/theme/colors';
 import { SPACING } from '@/theme/metrics';

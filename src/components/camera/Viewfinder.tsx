@@ -7,8 +7,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { LineWidthControl } from '@/components/LineWidthControl';
-import type { FramingControls } from '@/hooks/useFraming';
-import { useFreeBytes } from '@/hooks/useFreeBytes';
+import type { FramingControls } from '@/hooks/camera/useFraming';
+import { useFreeBytes } from '@/hooks/camera/useFreeBytes';
 import { useViewSize } from '@/hooks/useViewSize';
 import { getOrientation } from '@/logic/cameraSetup';
 import { fitFrameInView, type Size } from '@/logic/frameGeometry';

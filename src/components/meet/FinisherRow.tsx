@@ -2,14 +2,13 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { CardSegment } from '@/components/CardSegment';
 import { ResultRowView } from '@/components/results/ResultRowView';
 import { getRacePath } from '@/hooks/navigation';
 import { parseEventName } from '@/logic/eventGroups';
 import type { OverallRow } from '@/logic/overallRanking';
 import { createThemedStyles } from '@/theme/ColorSchemeContext';
 import { RADIUS, SPACING } from '@/theme/metrics';
-
-import { CardSegment } from './CardSegment';
 
 /** A row of the overall ranking. It opens Review on the athlete's finish frame. */
 export function FinisherRow({ row, isLast }: { row: OverallRow; isLast: boolean }) {

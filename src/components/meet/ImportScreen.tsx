@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { DiscardDialog } from '@/components/DiscardDialog';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { useStartListInput } from '@/hooks/meet/useStartListInput';
 import { getProjectPath, navigateBack } from '@/hooks/navigation';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useStartListInput } from '@/hooks/useStartListInput';
 import type { Project } from '@/logic/types';
 
 import { StartListForm } from './StartListForm';

@@ -6,11 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { CardSegment } from '@/components/CardSegment';
 import { IconMedallion } from '@/components/IconMedallion';
 import { ResultTableHeader } from '@/components/results/ResultRowView';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SectionLabel } from '@/components/SectionLabel';
+import { TotalsCard } from '@/components/TotalsCard';
 import { getProjectPath, navigateBack } from '@/hooks/navigation';
 import { useSetting } from '@/hooks/useSetting';
 import type { EventGroup } from '@/logic/eventGroups';
@@ -23,10 +25,8 @@ import {
 import type { Project } from '@/logic/types';
 import { SPACING } from '@/theme/metrics';
 
-import { CardSegment } from './CardSegment';
 import { FinisherRow } from './FinisherRow';
 import { Notice } from './Notice';
-import { TotalsCard } from './TotalsCard';
 import { UnrankedHeatRow } from './UnrankedHeatRow';
 
 type ListItem = { key: string } & (

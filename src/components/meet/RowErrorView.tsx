@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { CardSegment } from '@/components/CardSegment';
 import { formatRowProblem } from '@/i18n/formatStartListError';
 import type { RowError } from '@/logic/startList/types';
 import { createThemedStyles, useColors } from '@/theme/ColorSchemeContext';
 import { SPACING } from '@/theme/metrics';
-
-import { CardSegment } from './CardSegment';
 
 /** More than fits on the line. A row can be as long as the file. */
 const MAX_EXCERPT_LENGTH = 200;

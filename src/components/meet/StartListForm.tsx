@@ -7,7 +7,7 @@ import { Keyboard, ScrollView, StyleSheet, type TextInput, useWindowDimensions, 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { TextField } from '@/components/TextField';
-import type { StartListInput } from '@/hooks/useStartListInput';
+import type { StartListInput } from '@/hooks/meet/useStartListInput';
 import { SPACING } from '@/theme/metrics';
 import { TEXT_STYLES } from '@/theme/typography';
 

@@ -10,7 +10,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { SectionLabel } from '@/components/SectionLabel';
 import { FrameRateField } from '@/components/setup/FrameRateField';
-import { useImportPlan } from '@/hooks/useImportPlan';
+import { useImportPlan } from '@/hooks/meet/useImportPlan';
 import { type PlannedRace, requiresWrite } from '@/logic/startList/planImport';
 import type { RowError, StartList } from '@/logic/startList/types';
 import { SPACING } from '@/theme/metrics';

@@ -2,10 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { TotalsCard } from '@/components/TotalsCard';
 import type { StartList } from '@/logic/startList/types';
 import { SPACING } from '@/theme/metrics';
-
-import { TotalsCard } from './TotalsCard';
 
 interface StartListSummaryProps {
   startList: StartList;

@@ -7,13 +7,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { CardSegment } from '@/components/CardSegment';
 import { Touchable } from '@/components/Touchable';
 import { useOpenRace } from '@/hooks/navigation';
 import type { UnrankedHeat } from '@/logic/overallRanking';
 import { createThemedStyles, useColors } from '@/theme/ColorSchemeContext';
 import { SPACING } from '@/theme/metrics';
-
-import { CardSegment } from './CardSegment';
 
 const REASON_ICONS: Record<UnrankedHeat['reason'], LucideIcon> = {
   notRecorded: VideoOff,

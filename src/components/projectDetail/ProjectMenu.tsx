@@ -11,8 +11,8 @@ import { ActionMenu } from '@/components/ActionMenu';
 import { IconButton } from '@/components/IconButton';
 import { DeleteProjectDialog } from '@/components/projects/DeleteProjectDialog';
 import { ProjectSheet } from '@/components/projects/ProjectSheet';
+import { useProjectCsvExport } from '@/hooks/projects/useProjectCsvExport';
 import { useAppStores } from '@/hooks/useAppStores';
-import { useProjectCsvExport } from '@/hooks/useProjectCsvExport';
 import type { ProjectSummary } from '@/logic/projectSummary';
 
 /** The header's menu button, and the sheets that it leads to. */

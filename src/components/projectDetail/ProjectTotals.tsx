@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { TotalsCard } from '@/components/meet/TotalsCard';
 import { STATUS_COLORS } from '@/components/StatusBadge';
+import { TotalsCard } from '@/components/TotalsCard';
+import { useVideoSizeBytes } from '@/hooks/projects/useVideoSizeBytes';
 import { useSetting } from '@/hooks/useSetting';
-import { useVideoSizeBytes } from '@/hooks/useVideoSizeBytes';
 import { formatByteSize } from '@/i18n/formatByteSize';
 import type { RaceCounts } from '@/logic/projectSummary';
 import type { RaceRecord, RaceStatus } from '@/logic/types';

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { CardSegment } from '@/components/CardSegment';
 import { IconButton } from '@/components/IconButton';
-import { CardSegment } from '@/components/meet/CardSegment';
 import { StatusBadge } from '@/components/StatusBadge';
 import { Touchable } from '@/components/Touchable';
 import { useOpenRace } from '@/hooks/navigation';

@@ -6,7 +6,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { StatusBadge } from '@/components/StatusBadge';
 import { getRacePath, navigateBack } from '@/hooks/navigation';
-import { useRaceExport } from '@/hooks/useRaceExport';
+import { useRaceExport } from '@/hooks/results/useRaceExport';
 import { useSetting } from '@/hooks/useSetting';
 import { useSheetTarget } from '@/hooks/useSheetTarget';
 import { formatAthleteName } from '@/i18n/formatAthleteName';

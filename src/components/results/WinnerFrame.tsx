@@ -7,7 +7,7 @@ import { useDerivedValue } from 'react-native-reanimated';
 import { AppText } from '@/components/AppText';
 import { FinishLineOverlay } from '@/components/FinishLineOverlay';
 import { Touchable } from '@/components/Touchable';
-import { useFrameImage } from '@/hooks/useFrameImage';
+import { useFrameImage } from '@/hooks/results/useFrameImage';
 import { useViewSize } from '@/hooks/useViewSize';
 import { cropFrameToBanner } from '@/logic/frameCrop';
 import { getLineSegment, type Size } from '@/logic/frameGeometry';
@@ -87,9 +87,7 @@ function CroppedFrame({
 }) {
   const styles = useStyles();
   const { finishLine, videoWidthPx, videoHeightPx } = race;
-  const { x, y, width, height } = cropFrameToBanner(
-    { width: videoWidthPx, height: videoHeightPx },
-    viewSize);
+  const { x, y, width, height } = cropFrameToBanner({ width: videoWidthPx, height: videoHeightPx }, viewSize);
   const segment = useDerivedValue(() => getLineSegment(finishLine, { x: 0, y: 0, width, height }));
   const source = { uri: imageUri };
 

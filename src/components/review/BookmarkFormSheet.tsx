@@ -7,7 +7,7 @@ import { Button } from '@/components/Button';
 import { DiscardDialog } from '@/components/DiscardDialog';
 import { Sheet } from '@/components/Sheet';
 import { TextField } from '@/components/TextField';
-import type { BookmarkTarget } from '@/hooks/useBookmarkSheets';
+import type { BookmarkTarget } from '@/hooks/review/useBookmarkSheets';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useSetting } from '@/hooks/useSetting';
 import { formatTextError } from '@/i18n/formatTextError';

@@ -1,4 +1,4 @@
-import type { BookmarkSheetsState, BookmarkTarget } from '@/hooks/useBookmarkSheets';
+import type { BookmarkSheetsState, BookmarkTarget } from '@/hooks/review/useBookmarkSheets';
 import { addBookmark, deleteBookmark, renameBookmark } from '@/logic/bookmarks';
 import type { RecordedRace } from '@/logic/types';
 import { useServices } from '@/services/ServicesContext';

@@ -5,7 +5,7 @@ import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reani
 import Svg, { Path } from 'react-native-svg';
 import { useStore } from 'zustand';
 
-import { useScrubberGesture } from '@/hooks/useScrubberGesture';
+import { useScrubberGesture } from '@/hooks/review/useScrubberGesture';
 import { useViewSize } from '@/hooks/useViewSize';
 import type { Marker } from '@/logic/markers';
 import { FRAME_SPACING } from '@/logic/ruler';

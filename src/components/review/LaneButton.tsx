@@ -3,7 +3,7 @@ import type { AccessibilityActionEvent } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Touchable } from '@/components/Touchable';
-import type { MarkingActions } from '@/hooks/useMarkingActions';
+import type { MarkingActions } from '@/hooks/review/useMarkingActions';
 import { useSetting } from '@/hooks/useSetting';
 import { formatAthleteName } from '@/i18n/formatAthleteName';
 import { findActiveLaneMark } from '@/logic/laneMarks';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { MarkingActions } from '@/hooks/useMarkingActions';
+import type { MarkingActions } from '@/hooks/review/useMarkingActions';
 import type { ReviewLayout } from '@/logic/reviewLayout';
 import type { RecordedRace } from '@/logic/types';
 import type { PlaybackStore } from '@/store/playbackState';

@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { LineWidthControl } from '@/components/LineWidthControl';
 import { SectionLabel } from '@/components/SectionLabel';
-import type { LineAdjustment } from '@/hooks/useLineAdjustment';
+import type { LineAdjustment } from '@/hooks/review/useLineAdjustment';
 import { SPACING } from '@/theme/metrics';
 
 interface LineAdjustmentPanelProps {

@@ -9,8 +9,8 @@ import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanim
 
 import { FinishLineEditor } from '@/components/FinishLineEditor';
 import { FinishLineOverlay } from '@/components/FinishLineOverlay';
-import type { LineAdjustment } from '@/hooks/useLineAdjustment';
-import { usePictureZoom } from '@/hooks/usePictureZoom';
+import type { LineAdjustment } from '@/hooks/review/useLineAdjustment';
+import { usePictureZoom } from '@/hooks/review/usePictureZoom';
 import { useViewSize } from '@/hooks/useViewSize';
 import { fitFrameInView, getLineSegment } from '@/logic/frameGeometry';
 import type { FinishLine } from '@/logic/types';

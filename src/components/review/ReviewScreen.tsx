@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { useBookmarkSheets } from '@/hooks/useBookmarkSheets';
-import { useFrameParameter, useRequestedFrameIndex } from '@/hooks/useFrameParameter';
-import { useLineAdjustment } from '@/hooks/useLineAdjustment';
-import { useReviewLayout } from '@/hooks/useReviewLayout';
-import { useReviewVideo } from '@/hooks/useReviewVideo';
-import { useReviewVisit } from '@/hooks/useReviewVisit';
+import { useBookmarkSheets } from '@/hooks/review/useBookmarkSheets';
+import { useFrameParameter, useRequestedFrameIndex } from '@/hooks/review/useFrameParameter';
+import { useLineAdjustment } from '@/hooks/review/useLineAdjustment';
+import { useReviewLayout } from '@/hooks/review/useReviewLayout';
+import { useReviewVideo } from '@/hooks/review/useReviewVideo';
+import { useReviewVisit } from '@/hooks/review/useReviewVisit';
 import type { RecordedRace } from '@/logic/types';
 import { createThemedStyles } from '@/theme/ColorSchemeContext';
 

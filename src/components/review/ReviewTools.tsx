@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ToolButton } from '@/components/ToolButton';
-import type { MarkingActions } from '@/hooks/useMarkingActions';
+import type { MarkingActions } from '@/hooks/review/useMarkingActions';
 import { useSetting } from '@/hooks/useSetting';
 import type { FramePosition, RecordedRace } from '@/logic/types';
 import { canRevertEdit } from '@/logic/undo';

@@ -2,10 +2,10 @@ import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import type { LineAdjustment } from '@/hooks/useLineAdjustment';
-import { useMarkingActions } from '@/hooks/useMarkingActions';
-import { usePlaybackFocus } from '@/hooks/usePlaybackFocus';
-import { usePlayheadPosition } from '@/hooks/usePlayheadPosition';
+import type { LineAdjustment } from '@/hooks/review/useLineAdjustment';
+import { useMarkingActions } from '@/hooks/review/useMarkingActions';
+import { usePlaybackFocus } from '@/hooks/review/usePlaybackFocus';
+import { usePlayheadPosition } from '@/hooks/review/usePlayheadPosition';
 import { listMarkers } from '@/logic/markers';
 import type { ReviewLayout } from '@/logic/reviewLayout';
 import type { FramePosition, RecordedRace } from '@/logic/types';

@@ -11,7 +11,7 @@ import { Button } from '@/components/Button';
 import { IconMedallion } from '@/components/IconMedallion';
 import { StateMessage } from '@/components/StateMessage';
 import { getRacePath } from '@/hooks/navigation';
-import type { VideoFault } from '@/hooks/useReviewVideo';
+import type { VideoFault } from '@/hooks/review/useReviewVideo';
 import type { RecordedRace } from '@/logic/types';
 import { createThemedStyles, useColors } from '@/theme/ColorSchemeContext';
 import { SPACING } from '@/theme/metrics';

@@ -7,7 +7,7 @@ import { ActionMenu } from '@/components/ActionMenu';
 import { AppText } from '@/components/AppText';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Touchable } from '@/components/Touchable';
-import { useEditableSetting } from '@/hooks/useEditableSetting';
+import { useEditableSetting } from '@/hooks/settings/useEditableSetting';
 import { APPEARANCES, LANGUAGES } from '@/logic/constants';
 import type { Language } from '@/logic/types';
 import { useColors } from '@/theme/ColorSchemeContext';

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { LineWidthSlider } from '@/components/LineWidthSlider';
-import { useEditableSetting } from '@/hooks/useEditableSetting';
+import { useEditableSetting } from '@/hooks/settings/useEditableSetting';
 import { SPACING } from '@/theme/metrics';
 
 import { FinishLineSample } from './FinishLineSample';

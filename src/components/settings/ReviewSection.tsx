@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Stepper } from '@/components/Stepper';
-import { useEditableSetting } from '@/hooks/useEditableSetting';
+import { useEditableSetting } from '@/hooks/settings/useEditableSetting';
 import { PRECISIONS, REPLAY_SECONDS_RANGE } from '@/logic/constants';
 
 import { SettingRow, SettingsSection } from './SettingsSection';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { SectionLabel } from '@/components/SectionLabel';
 import { SegmentedControl } from '@/components/SegmentedControl';
-import { useSupportedFrameRates } from '@/hooks/useSupportedFrameRates';
+import { useSupportedFrameRates } from '@/hooks/setup/useSupportedFrameRates';
 import { FRAME_RATES } from '@/logic/constants';
 import { formatMilliseconds } from '@/logic/raceTime';
 import type { FrameRate } from '@/logic/types';

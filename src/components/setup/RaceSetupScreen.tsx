@@ -13,7 +13,8 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { TextField } from '@/components/TextField';
 import { getProjectPath, navigateBack } from '@/hooks/navigation';
-import { useRaceSetup } from '@/hooks/useRaceSetup';
+import { useFocusedFieldScroll } from '@/hooks/setup/useFocusedFieldScroll';
+import { useRaceSetup } from '@/hooks/setup/useRaceSetup';
 import { formatTextError } from '@/i18n/formatTextError';
 import { MAX_NAME_LENGTH } from '@/logic/constants';
 import { validateEventName } from '@/logic/eventGroups';
@@ -23,7 +24,6 @@ import { SPACING } from '@/theme/metrics';
 import { FrameRateField } from './FrameRateField';
 import { LaneCountField } from './LaneCountField';
 import { LaneList } from './LaneList';
-import { useFocusedFieldScroll } from './useFocusedFieldScroll';
 
 /** `race` is undefined for a race that does not exist yet. */
 export function RaceSetupScreen({ project, race }: { project: Project; race?: RaceRecord }) {

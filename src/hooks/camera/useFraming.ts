@@ -1,11 +1,10 @@
 import { useState } from 'react';
 
+import { useAppStores } from '@/hooks/useAppStores';
 import { createCenteredLine, getInitialFraming, getOrientation } from '@/logic/cameraSetup';
 import { isLineVisible, type Viewport } from '@/logic/finishLineEditing';
 import type { FinishLine, RaceRecord } from '@/logic/types';
 import { selectProjectRaces } from '@/store/libraryState';
-
-import { useAppStores } from './useAppStores';
 
 export interface FramingControls {
   widthPx: number;

@@ -1,10 +1,9 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
+import { useAppStores } from '@/hooks/useAppStores';
 import { useServices } from '@/services/ServicesContext';
 import { createRecordingStore, type RecordingState, type RecordingStore } from '@/store/recordingStore';
-
-import { useAppStores } from './useAppStores';
 
 /** The recording state machine for one visit to Camera, connected to the app's life cycle. */
 export function useRecording(raceId: string): { recording: RecordingState; recordingStore: RecordingStore } {

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { showToast } from '@/hooks/showToast';
 import { clearLaneMark, setLaneMark, setRaceStart } from '@/logic/laneMarks';
 import { useServices } from '@/services/ServicesContext';
 import type { PlaybackStore } from '@/store/playbackState';
 import type { ReviewStore } from '@/store/reviewStore';
-
-import { showToast } from './showToast';
 
 export interface MarkingActions {
   markLane(lane: number): Promise<void>;

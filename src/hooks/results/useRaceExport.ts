@@ -2,15 +2,14 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { showToast } from '@/hooks/showToast';
+import { useAppStores } from '@/hooks/useAppStores';
+import { useExclusiveAction } from '@/hooks/useExclusiveAction';
+import { useSetting } from '@/hooks/useSetting';
+import { type SheetTarget, useSheetTarget } from '@/hooks/useSheetTarget';
 import type { Project, RecordedRace } from '@/logic/types';
 import type { ExportAction, ExportNotice, ExportProblem, ExportProgress } from '@/report/exportActions';
 import { useServices } from '@/services/ServicesContext';
-
-import { showToast } from './showToast';
-import { useAppStores } from './useAppStores';
-import { useExclusiveAction } from './useExclusiveAction';
-import { useSetting } from './useSetting';
-import { type SheetTarget, useSheetTarget } from './useSheetTarget';
 
 interface ExportFailure {
   problem: ExportProblem;

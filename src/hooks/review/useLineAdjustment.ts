@@ -1,10 +1,9 @@
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
 
+import { useAppStores } from '@/hooks/useAppStores';
 import { setFinishLine } from '@/logic/laneMarks';
 import type { FinishLine, RecordedRace } from '@/logic/types';
-
-import { useAppStores } from './useAppStores';
 
 export interface LineAdjustment {
   /** The unsaved line. Undefined unless the line is being adjusted. */

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 
+import { useAppStores } from '@/hooks/useAppStores';
+import { useSetting } from '@/hooks/useSetting';
 import type { Settings } from '@/logic/types';
-
-import { useAppStores } from './useAppStores';
-import { useSetting } from './useSetting';
 
 /**
  * Returns the new value while its write is pending, so that a slider follows the finger and quick taps on a

@@ -1,13 +1,12 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { useAppStores } from '@/hooks/useAppStores';
 import type { FrameTable } from '@/logic/types';
 import { useServices } from '@/services/ServicesContext';
 import type { VideoFiles } from '@/services/videoFiles';
 import type { LoadFrameTable } from '@/store/frameTableCache';
 import type { PlaybackStore } from '@/store/playbackState';
 import { createPlaybackStore } from '@/store/playbackStore';
-
-import { useAppStores } from './useAppStores';
 
 export type VideoFault = 'missing' | 'unreadable';
 

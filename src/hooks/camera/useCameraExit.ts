@@ -2,12 +2,11 @@ import { router, useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getProjectPath, getRacePath, navigateBack } from '@/hooks/navigation';
+import { showToast } from '@/hooks/showToast';
 import { isFrameRateLow } from '@/logic/recording';
 import type { RaceRecord, RecordedRace } from '@/logic/types';
 import type { RecordingStore, StopCause } from '@/store/recordingStore';
-
-import { getProjectPath, getRacePath, navigateBack } from './navigation';
-import { showToast } from './showToast';
 
 /**
  * Opens Review once the recording is saved, and makes Back stop a recording instead of leaving. Returns the

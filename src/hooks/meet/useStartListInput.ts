@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { formatStartListRejection } from '@/i18n/formatStartListError';
 import { parseStartList, readStartListFile } from '@/logic/startList/parseStartList';
 import type { StartList, StartListResult } from '@/logic/startList/types';
 import { useServices } from '@/services/ServicesContext';
-
-import { useExclusiveAction } from './useExclusiveAction';
 
 export interface LoadedStartList {
   startList: StartList;

@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
+import { showToast } from '@/hooks/showToast';
+import { useAppStores } from '@/hooks/useAppStores';
+import { useExclusiveAction } from '@/hooks/useExclusiveAction';
+import { useSetting } from '@/hooks/useSetting';
 import { createFileName } from '@/report/fileName';
 import { buildProjectCsv } from '@/report/projectCsv';
 import { useServices } from '@/services/ServicesContext';
 import { selectProjectRaces } from '@/store/libraryState';
-
-import { showToast } from './showToast';
-import { useAppStores } from './useAppStores';
-import { useExclusiveAction } from './useExclusiveAction';
-import { useSetting } from './useSetting';
 
 /** `exportCsv` opens the share sheet, or says in a toast why it could not. It never rejects. */
 export function useProjectCsvExport(projectId: string): { exportCsv(): Promise<void> } {

@@ -1,11 +1,10 @@
 import { useCallback, useEffect, useState } from 'react';
 
+import { useAppStores } from '@/hooks/useAppStores';
 import type { Services } from '@/services/services';
 import { useServices } from '@/services/ServicesContext';
 import type { AppStores } from '@/store/appStores';
 import { recoverPendingRecordings, type RecoveryOutcome } from '@/store/recordingRecovery';
-
-import { useAppStores } from './useAppStores';
 
 export type LaunchNotice = RecoveryOutcome | { status: 'unreadable'; recordCount: number };
 

@@ -1,9 +1,8 @@
 import { useEffect, useState } from 'react';
 
+import { useAppStores } from '@/hooks/useAppStores';
 import { loadFrameImages } from '@/report/loadFrameImages';
 import { useServices } from '@/services/ServicesContext';
-
-import { useAppStores } from './useAppStores';
 
 type FrameImageState = { status: 'loading' | 'unavailable' } | { status: 'ready'; imageUri: string };
 

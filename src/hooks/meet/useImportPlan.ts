@@ -1,15 +1,14 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { showToast } from '@/hooks/showToast';
+import { useAppStores } from '@/hooks/useAppStores';
+import { useExclusiveAction } from '@/hooks/useExclusiveAction';
+import { useProjectRaces } from '@/hooks/useLibrary';
 import { createNewRaceForm } from '@/logic/raceForm';
 import { planImport, type PlannedRace, requiresWrite } from '@/logic/startList/planImport';
 import type { StartList } from '@/logic/startList/types';
 import { importStartList } from '@/store/importStartList';
-
-import { showToast } from './showToast';
-import { useAppStores } from './useAppStores';
-import { useExclusiveAction } from './useExclusiveAction';
-import { useProjectRaces } from './useLibrary';
 
 /** What importing `startList` would do to the project, and the action that does it. */
 export function useImportPlan(projectId: string, startList: StartList, onImported: () => void) {

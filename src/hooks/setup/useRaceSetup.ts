@@ -1,6 +1,10 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { getProjectPath, getRacePath, navigateBack } from '@/hooks/navigation';
+import { useAppStores } from '@/hooks/useAppStores';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import {
   applyRaceForm,
   convertFormToDetails,
@@ -12,11 +16,6 @@ import {
 } from '@/logic/raceForm';
 import type { RaceRecord } from '@/logic/types';
 import { selectProjectRaces } from '@/store/libraryState';
-
-import { getProjectPath, getRacePath, navigateBack } from './navigation';
-import { useAppStores } from './useAppStores';
-import { useDiscardGuard } from './useDiscardGuard';
-import { useExclusiveAction } from './useExclusiveAction';
 
 type Destination = 'back' | 'camera';
 

@@ -1,11 +1,10 @@
 import { useEffect, useState } from 'react';
 
+import { useAppStores } from '@/hooks/useAppStores';
 import { selectFrameRate } from '@/logic/cameraSetup';
 import type { FrameRate, Settings } from '@/logic/types';
 import type { CameraPermission, CameraService, PermissionStatus } from '@/services/camera';
 import { useServices } from '@/services/ServicesContext';
-
-import { useAppStores } from './useAppStores';
 
 export type CameraBlocker = 'permission' | 'cameraDenied' | 'microphoneDenied' | 'noCamera' | 'cameraFailed';
 

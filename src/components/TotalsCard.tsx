@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
 import type { ColorName } from '@/theme/colors';
 import { SPACING } from '@/theme/metrics';
+
+import { AppText } from './AppText';
+import { Card } from './Card';
 
 interface Total {
   label: string;

@@ -1,9 +1,8 @@
 import { useEffect, useState } from 'react';
 
+import { useAppStores } from '@/hooks/useAppStores';
 import { useServices } from '@/services/ServicesContext';
 import { createReviewStore, type ReviewStore } from '@/store/reviewStore';
-
-import { useAppStores } from './useAppStores';
 
 /** The visit lasts while the caller is mounted, which includes a trip to a screen pushed on top of it. */
 export function useReviewVisit(raceId: string): ReviewStore {
