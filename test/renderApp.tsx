@@ -13,7 +13,7 @@ export async function renderApp(services: TestServices, initialUrl = '/') {
     initialUrl,
     wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
   });
-  await waitFor(() => expect(screen.queryByTestId('splash')).toBeNull());
+  await waitFor(() => expect(screen.queryByTestId('splash')).not.toBeOnTheScreen());
   return { user: userEvent.setup({ advanceTimers: jest.advanceTimersByTime }), getPathname, getSearchParams };
 }
 
