@@ -1,9 +1,15 @@
-import { expect, test } from '@playwright/test';
+import { expect, type Page, test } from '@playwright/test';
 
 import { buildFinishLine, buildLaneMarks } from '../test/builders';
 
 import { getBox, getByTestId, getByText } from './support/preview';
 import { expectFrame, getReviewVideo, markLane, openReview, seekToFrame } from './support/review';
+
+/** The default clip is 16:9, so in the portrait viewport the whole frame has exactly the view's width. */
+async function expectWholeFrame(page: Page): Promise<void> {
+  const { x, width } = await getBox(getByTestId(page, 'review-picture'));
+  await expect.poll(() => getBox(getReviewVideo(page))).toMatchObject({ x, width });
+}
 
 test('acceptance check 5: two lane marks rank at 10.00 and 10.20', async ({ page }) => {
   await openReview(page);
@@ -119,7 +125,13 @@ test.describe('on a touch screen', () => {
   });
 });
 
-test('a double tap resets the zoom', async ({ page }) => {
+test('the picture opens with the whole frame visible', async ({ page }) => {
+  await openReview(page);
+
+  await expectWholeFrame(page);
+});
+
+test('a double tap resets the zoom to the whole frame', async ({ page }) => {
   await openReview(page);
   await getByTestId(page, 'toggle-zoom').click();
   await expect(getByTestId(page, 'toggle-zoom')).toHaveText('2.5×');
@@ -127,6 +139,7 @@ test('a double tap resets the zoom', async ({ page }) => {
   await getByTestId(page, 'review-picture').dblclick();
 
   await expect(getByTestId(page, 'toggle-zoom')).toHaveAccessibleName('Zoom in on the line');
+  await expectWholeFrame(page);
 });
 
 test('an adjusted line is drawn where it was dragged, after a reload', async ({ page }) => {

@@ -1,6 +1,5 @@
 import { clampNumber } from './clamp';
-import { fitFrameInView, getLineSegment, type Point, type Rect, type Size } from './frameGeometry';
-import type { FinishLine } from './types';
+import type { Point, Rect, Size } from './frameGeometry';
 
 // Gestures call the worklets on the UI thread. Each is declared before its callers, which capture it.
 
@@ -16,9 +15,6 @@ export interface ZoomBounds {
 }
 
 const MAX_SCALE = 10;
-const MAX_INITIAL_SCALE = 1.5;
-/** The fraction of the view's width that the initial zoom keeps on each side of the line. */
-const LINE_MARGIN_FRACTION = 0.2;
 
 /** Keeps the frame's edges from entering the view. On an axis where the frame is smaller, it is centred. */
 export function clampZoom({ scale, x, y }: Zoom, { viewSize, frameRect }: ZoomBounds): Zoom {
@@ -51,14 +47,4 @@ export function centerZoom(scale: number, framePoint: Point, bounds: ZoomBounds)
   const x = (0.5 - framePoint.x) * bounds.frameRect.width * scale;
   const y = (0.5 - framePoint.y) * bounds.frameRect.height * scale;
   return clampZoom({ scale, x, y }, bounds);
-}
-
-/** Enlarges a wide picture into a taller view's spare height, as long as all of the line stays in view. */
-export function getInitialScale(frameSize: Size, viewSize: Size, finishLine: FinishLine): number {
-  const frameRect = fitFrameInView(frameSize, viewSize, 'contain');
-  const { start, end } = getLineSegment(finishLine, frameRect);
-  const centerX = viewSize.width / 2;
-  const lineReach = Math.max(Math.abs(start.x - centerX), Math.abs(end.x - centerX));
-  const lineScale = (centerX - viewSize.width * LINE_MARGIN_FRACTION) / lineReach;
-  return clampNumber(Math.min(viewSize.height / frameRect.height, lineScale), 1, MAX_INITIAL_SCALE);
 }

@@ -14,7 +14,7 @@ import { usePictureZoom } from '@/hooks/review/usePictureZoom';
 import { useViewSize } from '@/hooks/useViewSize';
 import { fitFrameInView, getLineSegment } from '@/logic/frameGeometry';
 import type { FinishLine } from '@/logic/types';
-import { getInitialScale, getZoomedFrameRect } from '@/logic/zoom';
+import { getZoomedFrameRect } from '@/logic/zoom';
 import type { PlaybackStore } from '@/store/playbackState';
 import { SPACING } from '@/theme/metrics';
 
@@ -47,8 +47,7 @@ export function ReviewPicture({
   const frameSize = { width: table.widthPx, height: table.heightPx };
   const frameRect = fitFrameInView(frameSize, viewSize, 'contain');
   const bounds = { viewSize, frameRect };
-  const initialScale = draftLine ? 1 : getInitialScale(frameSize, viewSize, finishLine);
-  const { zoom, gesture, zoomFactor, toggleZoom } = usePictureZoom(bounds, initialScale, !draftLine);
+  const { zoom, gesture, zoomFactor, toggleZoom } = usePictureZoom(bounds, !draftLine);
 
   const segment = useDerivedValue(() => getLineSegment(finishLine, getZoomedFrameRect(zoom.get(), bounds)));
   const zoomStyle = useAnimatedStyle(() => {

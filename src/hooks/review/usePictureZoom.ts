@@ -6,33 +6,33 @@ import { scheduleOnRN } from 'react-native-worklets';
 import type { Point } from '@/logic/frameGeometry';
 import { centerZoom, clampZoom, scaleZoom, type Zoom, type ZoomBounds } from '@/logic/zoom';
 
-/** What a double tap or the zoom button multiplies the scale by. */
-const ZOOM_IN_FACTOR = 2.5;
+const WHOLE_FRAME_ZOOM: Zoom = { scale: 1, x: 0, y: 0 };
+/** The scale after a double tap or the zoom button. */
+const ZOOM_IN_SCALE = 2.5;
 const ZOOM_TIMING = { duration: 180 };
 const MAX_DOUBLE_TAP_DISTANCE = 48;
 
 interface PictureZoom {
   zoom: SharedValue<Zoom>;
   gesture: ComposedGesture;
-  /** Relative to the initial scale, to one decimal. */
+  /** The scale, rounded up to one decimal, so that it is 1 only while the whole frame is visible. */
   zoomFactor: number;
   /** Resets a zoomed picture, or else zooms in on `framePoint` (normalised 0..1). */
   toggleZoom(framePoint: Point): void;
 }
 
-/** Pinch, pan and double tap, all on the UI thread. A new view size or `initialScale` resets the zoom. */
-export function usePictureZoom(bounds: ZoomBounds, initialScale: number, isEnabled: boolean): PictureZoom {
-  const initialZoom = { scale: initialScale, x: 0, y: 0 };
-  const zoom = useSharedValue<Zoom>(initialZoom);
+/** Pinch, pan and double tap, all on the UI thread. A change of the view size or of `isEnabled` resets the zoom. */
+export function usePictureZoom(bounds: ZoomBounds, isEnabled: boolean): PictureZoom {
+  const zoom = useSharedValue(WHOLE_FRAME_ZOOM);
   const [zoomFactor, setZoomFactor] = useState(1);
   const { width, height } = bounds.viewSize;
 
   useEffect(() => {
-    zoom.set({ scale: initialScale, x: 0, y: 0 });
-  }, [zoom, initialScale, width, height, isEnabled]);
+    zoom.set(WHOLE_FRAME_ZOOM);
+  }, [zoom, width, height, isEnabled]);
 
   useAnimatedReaction(
-    () => Math.round((zoom.get().scale / initialScale) * 10) / 10,
+    () => Math.ceil(zoom.get().scale * 10) / 10,
     (factor, previousFactor) => {
       if (factor !== previousFactor) scheduleOnRN(setZoomFactor, factor);
     },
@@ -56,14 +56,13 @@ export function usePictureZoom(bounds: ZoomBounds, initialScale: number, isEnabl
     .maxDistance(MAX_DOUBLE_TAP_DISTANCE)
     .onEnd(({ x, y }, isSuccessful) => {
       if (!isSuccessful) return;
-      const isZoomed = zoom.get().scale !== initialScale;
-      const targetZoom = isZoomed ? initialZoom : scaleZoom(zoom.get(), ZOOM_IN_FACTOR, { x, y }, bounds);
+      const isZoomed = zoom.get().scale !== 1;
+      const targetZoom = isZoomed ? WHOLE_FRAME_ZOOM : scaleZoom(zoom.get(), ZOOM_IN_SCALE, { x, y }, bounds);
       zoom.set(withTiming({ ...targetZoom }, ZOOM_TIMING));
     });
 
   function toggleZoom(framePoint: Point): void {
-    const targetZoom =
-      zoomFactor === 1 ? centerZoom(initialScale * ZOOM_IN_FACTOR, framePoint, bounds) : initialZoom;
+    const targetZoom = zoomFactor === 1 ? centerZoom(ZOOM_IN_SCALE, framePoint, bounds) : WHOLE_FRAME_ZOOM;
     zoom.set(withTiming({ ...targetZoom }, ZOOM_TIMING));
   }
 
