@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { buildFramePosition, buildLaneMarks } from '../builders';
+import type { Athlete } from '@/logic/types';
+
+import { buildFramePosition, buildLaneMarks, buildRaceRecord } from '../builders';
 import { renderReview } from '../renderReview';
 
 const LONG_PRESS = { duration: 700 };
@@ -42,6 +44,23 @@ describe('a lane button', () => {
     await user.longPress(getLaneButton(3), LONG_PRESS);
 
     expect((await readRace()).laneMarks).toEqual([]);
+  });
+
+  it('plays no confirming haptic for a long press on an unmarked lane', async () => {
+    const { user, services } = await renderReview({ frameIndex: 612 });
+
+    await user.longPress(getLaneButton(3), LONG_PRESS);
+
+    expect(services.system.playedHaptics).toEqual([]);
+  });
+
+  it('keeps the hidden mark of a DNS lane on a long press', async () => {
+    const athletes = buildRaceRecord().athletes.map((athlete): Athlete => ({ ...athlete, status: 'dns' }));
+    const { user, readRace } = await renderReview({ race: { ...markedRace, athletes } });
+
+    await user.longPress(getLaneButton(3), LONG_PRESS);
+
+    expect((await readRace()).laneMarks).toEqual(markedRace.laneMarks);
   });
 
   it('clears its mark through an accessibility action', async () => {

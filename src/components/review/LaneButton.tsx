@@ -52,8 +52,13 @@ export function LaneButton({ race, athlete, playback, size, actions }: LaneButto
     backgroundColor: isOnMark ? laneColor : applyOpacity(laneColor, TINT_OPACITY),
   };
 
+  // An unmarked lane keeps this handler too, because without one a long press would count as a tap.
+  function clearMark(): void {
+    if (mark) void actions.clearLane(lane);
+  }
+
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
-    if (nativeEvent.actionName === 'longpress') void actions.clearLane(lane);
+    if (nativeEvent.actionName === 'longpress') clearMark();
   }
 
   return (
@@ -63,7 +68,7 @@ export function LaneButton({ race, athlete, playback, size, actions }: LaneButto
       accessibilityActions={mark ? [{ name: 'longpress', label: t('review.clearMark') }] : []}
       onAccessibilityAction={handleAccessibilityAction}
       onPress={() => void actions.markLane(lane)}
-      onLongPress={() => void actions.clearLane(lane)}
+      onLongPress={clearMark}
       testID={`lane-button-${lane}`}
       style={[styles.button, size === 'narrow' && styles.narrowButton, mark && markedStyle]}
     >
