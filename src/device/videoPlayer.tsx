@@ -13,17 +13,21 @@ function getProgressIntervalSeconds(speed: number): number {
 /** Returns a function that removes the listeners. */
 function subscribeToPlayer(player: ExpoVideoPlayer, listener: VideoPlayerListener): () => void {
   let hasLoaded = false;
+  const getDurationSeconds = () => (Number.isFinite(player.duration) ? Math.max(player.duration, 0) : 0);
 
   // The status returns to `readyToPlay` after every seek that buffers.
   function handleStatus(status: ExpoVideoPlayer['status']): void {
     if (status === 'error') listener.onError();
     if (status !== 'readyToPlay' || hasLoaded) return;
     hasLoaded = true;
-    listener.onReady(Number.isFinite(player.duration) ? Math.max(player.duration, 0) : 0);
+    listener.onReady(getDurationSeconds());
   }
 
   const subscriptions = [
     player.addListener('statusChange', ({ status }) => handleStatus(status)),
+    player.addListener('sourceLoad', () => {
+      if (hasLoaded) listener.onDurationLoad(getDurationSeconds());
+    }),
     player.addListener('timeUpdate', ({ currentTime }) => listener.onProgress(currentTime)),
     player.addListener('playToEnd', () => listener.onEnd()),
   ];

@@ -5,6 +5,8 @@ import type { SeekRule } from '@/logic/playerTime';
 export interface VideoPlayerListener {
   /** Called once, when the file has loaded. `durationSeconds` is 0 when the player does not know it. */
   onReady(durationSeconds: number): void;
+  /** May follow `onReady`, because iOS can report that it is ready before it knows the duration. */
+  onDurationLoad(durationSeconds: number): void;
   /** Called about 30 times a second during playback. A call may arrive after a pause or a seek. */
   onProgress(timeSeconds: number): void;
   onEnd(): void;

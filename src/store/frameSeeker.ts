@@ -1,3 +1,4 @@
+import { getLastFrameIndex } from '@/logic/frameTable';
 import { findFrameIndexAtPlayerTime, getSeekSeconds, type SeekRule } from '@/logic/playerTime';
 import type { FrameTable } from '@/logic/types';
 import type { VideoPlayer } from '@/services/videoPlayer';
@@ -9,6 +10,8 @@ const THROTTLE_INTERVAL_MS = 33;
 export interface FrameSeeker {
   /** Seeks at once, and discards a throttled target that is still pending. */
   seekToFrame(frameIndex: number): void;
+  /** Decodes `frameIndex` on a `nextFrame` player, which ignores a seek to its current position. */
+  forceDecode(frameIndex: number): void;
   /** Seeks at most once an interval. Only the newest pending target survives, and it is always sent. */
   seekToFrameThrottled(frameIndex: number): void;
   cancelPendingSeek(): void;
@@ -30,6 +33,12 @@ export function createFrameSeeker(player: VideoPlayer, table: FrameTable, seekRu
     cancelPendingSeek();
   }
 
+  function forceDecode(frameIndex: number): void {
+    if (seekRule !== 'nextFrame') return;
+    seekToFrame(frameIndex === 0 ? Math.min(1, getLastFrameIndex(table)) : frameIndex - 1);
+    seekToFrame(frameIndex);
+  }
+
   function seekToFrameThrottled(frameIndex: number): void {
     if (throttleTimer !== undefined) {
       pendingFrameIndex = frameIndex;
@@ -44,6 +53,7 @@ export function createFrameSeeker(player: VideoPlayer, table: FrameTable, seekRu
 
   return {
     seekToFrame,
+    forceDecode,
     seekToFrameThrottled,
     cancelPendingSeek,
     readFrameIndex: () => findFrameIndexAtPlayerTime(table, player.getTimeSeconds()),

@@ -32,6 +32,7 @@ export function createPlaybackStore(
   const { getState } = store;
   const player = service.createPlayer(uri, {
     onReady: handleReady,
+    onDurationLoad: requireReady(handleDurationLoad),
     onProgress: handleProgress,
     onEnd: handleEnd,
     onError: () => setState({ status: 'failed', mode: 'paused', replayRange: undefined }),
@@ -57,7 +58,10 @@ export function createPlaybackStore(
     if (isPlayerScrubbing()) player.setScrubbing(false);
     if (mode !== 'playing') return frameIndex;
     player.pausePlayback();
-    return clampToPlayback(seeker.readFrameIndex());
+    const reachedIndex = clampToPlayback(seeker.readFrameIndex());
+    // Playback can stop on the very millisecond that the next seek targets, with another frame in the picture.
+    seeker.forceDecode(reachedIndex);
+    return reachedIndex;
   }
 
   // The seek precedes the state change, so that the decoder does not wait for a render.
@@ -116,12 +120,9 @@ export function createPlaybackStore(
     setState({ mode, frameIndex, replayRange: undefined });
   }
 
-  // ExoPlayer ignores a seek to its current position, hence the seek to a neighbouring frame first.
   function redrawFrame(): void {
     const { mode, frameIndex } = getState();
-    if (mode !== 'paused' || service.seekRule !== 'nextFrame') return;
-    seeker.seekToFrame(clampToClip(frameIndex === 0 ? 1 : frameIndex - 1));
-    seeker.seekToFrame(frameIndex);
+    if (mode === 'paused') seeker.forceDecode(frameIndex);
   }
 
   function handleReady(durationSeconds: number): void {
@@ -129,6 +130,12 @@ export function createPlaybackStore(
     const frameIndex = Math.min(getState().frameIndex, lastFrameIndex);
     seeker.seekToFrame(frameIndex);
     setState({ status: 'ready', frameIndex, lastFrameIndex });
+  }
+
+  function handleDurationLoad(durationSeconds: number): void {
+    const lastFrameIndex = findLastPlayableFrameIndex(table, durationSeconds);
+    if (getState().frameIndex > lastFrameIndex) moveToFrame(() => lastFrameIndex);
+    setState({ lastFrameIndex });
   }
 
   function handleProgress(timeSeconds: number): void {

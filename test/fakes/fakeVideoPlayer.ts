@@ -56,8 +56,11 @@ function createFakePlayer(table: FrameTable, seekRule: SeekRule, listener: Video
     },
     seekToTime(targetSeconds) {
       assertNotReleased();
-      timeSeconds = targetSeconds;
       player.seekCount += 1;
+      // ExoPlayer ignores a seek to the millisecond of its current position.
+      const isSameMillisecond = Math.floor(targetSeconds * 1000) === Math.floor(timeSeconds * 1000);
+      if (seekRule === 'nextFrame' && isSameMillisecond) return;
+      timeSeconds = targetSeconds;
       player.shownFrameIndex = DECODERS[seekRule](table, targetSeconds);
     },
     startPlayback(options) {

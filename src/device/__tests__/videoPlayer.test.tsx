@@ -35,7 +35,13 @@ jest.mock('expo-video', () => ({
 function openPlayer() {
   const native = createNativePlayer();
   mockCreateVideoPlayer.mockReturnValue(native.player);
-  const listener = { onReady: jest.fn(), onProgress: jest.fn(), onEnd: jest.fn(), onError: jest.fn() };
+  const listener = {
+    onReady: jest.fn(),
+    onDurationLoad: jest.fn(),
+    onProgress: jest.fn(),
+    onEnd: jest.fn(),
+    onError: jest.fn(),
+  };
   return { native, listener, player: createDeviceVideoPlayer().createPlayer('file:///race.mov', listener) };
 }
 
@@ -110,6 +116,17 @@ it.each([NaN, -9.2e15])('reports the duration %d as unknown', (duration) => {
   native.emitEvent('statusChange', { status: 'readyToPlay' });
 
   expect(listener.onReady).toHaveBeenCalledWith(0);
+});
+
+it('reports a duration that loads after the ready status', () => {
+  const { native, listener } = openPlayer();
+  native.members.duration = 0;
+  native.emitEvent('statusChange', { status: 'readyToPlay' });
+  native.members.duration = 13;
+
+  native.emitEvent('sourceLoad');
+
+  expect(listener.onDurationLoad.mock.calls).toEqual([[13]]);
 });
 
 it.each([
