@@ -37,17 +37,20 @@ export async function openReview(
   await expectFrame(page, frameIndex ?? 0);
 }
 
+/** Taps the dp of the timeline that is nearest to `frameIndex`, and waits until the readout changes. */
+export async function tapTimeline(page: Page, frameIndex: number): Promise<void> {
+  const timeline = getByTestId(page, 'timeline');
+  const { width, height } = await getBox(timeline);
+  const fraction = frameIndex / Number(await timeline.getAttribute('aria-valuemax'));
+  const x = Math.round(TIMELINE_INSET + fraction * (width - 2 * TIMELINE_INSET));
+  const previousIndex = await readFrameReadout(page);
+  await timeline.click({ position: { x, y: height / 2 } });
+  await expect.poll(() => readFrameReadout(page)).not.toBe(previousIndex);
+}
+
 /** Taps the timeline near `frameIndex`, unless a few steps reach it, then steps onto it. */
 export async function seekToFrame(page: Page, frameIndex: number): Promise<void> {
-  const timeline = getByTestId(page, 'timeline');
-  if (Math.abs(frameIndex - (await readFrameReadout(page))) > 4) {
-    const { width, height } = await getBox(timeline);
-    const fraction = frameIndex / Number(await timeline.getAttribute('aria-valuemax'));
-    const x = Math.round(TIMELINE_INSET + fraction * (width - 2 * TIMELINE_INSET));
-    const previousIndex = await readFrameReadout(page);
-    await timeline.click({ position: { x, y: height / 2 } });
-    await expect.poll(() => readFrameReadout(page)).not.toBe(previousIndex);
-  }
+  if (Math.abs(frameIndex - (await readFrameReadout(page))) > 4) await tapTimeline(page, frameIndex);
   const stepCount = frameIndex - (await readFrameReadout(page));
   const stepButton = getByTestId(page, stepCount > 0 ? 'step-forward' : 'step-back');
   for (let stepIndex = 0; stepIndex < Math.abs(stepCount); stepIndex++) await stepButton.press('Enter');
