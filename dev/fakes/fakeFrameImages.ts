@@ -1,39 +1,32 @@
+import { CanvasSink, Input, type InputVideoTrack, MP4, QTFF, UrlSource } from 'mediabunny';
+
 import type { FrameImageRequest, FrameImages } from '@/services/frameImages';
 
 import type { PreviewContext } from '../previewContext';
 
-function waitForEvent(video: HTMLVideoElement, eventName: 'loadeddata' | 'seeked'): Promise<void> {
-  return new Promise((resolve, reject) => {
-    video.addEventListener(eventName, () => resolve(), { once: true });
-    video.onerror = () => reject(new Error(`Video ${video.src} failed before ${eventName}`));
-  });
-}
-
-async function captureFrame(
-  video: HTMLVideoElement,
+async function decodeFrame(
+  track: InputVideoTrack,
   { timeSeconds, maxEdgePx, jpegQuality }: FrameImageRequest,
 ): Promise<string> {
-  if (timeSeconds >= video.duration) {
-    throw new RangeError(`timeSeconds ${timeSeconds} is not before the duration ${video.duration}`);
+  const widthPx = await track.getDisplayWidth();
+  const scale = Math.min(1, maxEdgePx / Math.max(widthPx, await track.getDisplayHeight()));
+  const frame = await new CanvasSink(track, { width: Math.round(widthPx * scale) }).getCanvas(timeSeconds);
+  if (!(frame?.canvas instanceof HTMLCanvasElement) || timeSeconds >= frame.timestamp + frame.duration) {
+    throw new RangeError(`No frame contains timeSeconds ${timeSeconds}`);
   }
-  video.currentTime = timeSeconds;
-  await waitForEvent(video, 'seeked');
-
-  const scale = Math.min(1, maxEdgePx / Math.max(video.videoWidth, video.videoHeight));
-  const canvas = document.createElement('canvas');
-  canvas.width = Math.round(video.videoWidth * scale);
-  canvas.height = Math.round(video.videoHeight * scale);
-  canvas.getContext('2d')?.drawImage(video, 0, 0, canvas.width, canvas.height);
-  return canvas.toDataURL('image/jpeg', jpegQuality);
+  return frame.canvas.toDataURL('image/jpeg', jpegQuality);
 }
 
-/** Decodes with a detached `<video>`. `?fail=frameImage` fails the second image of each export. */
+/**
+ * Decodes with WebCodecs, because a `<video>` can still hold the previous frame when it reports `seeked`.
+ * `?fail=frameImage` fails the second image of each export.
+ */
 export function createFakeFrameImages({ parameters }: PreviewContext): FrameImages {
   return {
     async openVideo(fileUri) {
-      const video = document.createElement('video');
-      Object.assign(video, { crossOrigin: 'anonymous', muted: true, preload: 'auto', src: fileUri });
-      await waitForEvent(video, 'loadeddata');
+      const input = new Input({ formats: [MP4, QTFF], source: new UrlSource(fileUri) });
+      const track = await input.getPrimaryVideoTrack();
+      if (!track) throw new Error(`Video ${fileUri} has no video track`);
       let requestCount = 0;
       return {
         async readFrameImage(request) {
@@ -41,12 +34,9 @@ export function createFakeFrameImages({ parameters }: PreviewContext): FrameImag
           if (parameters.failures.has('frameImage') && requestCount === 2) {
             throw new Error(`Injected failure for timeSeconds ${request.timeSeconds}`);
           }
-          return captureFrame(video, request);
+          return decodeFrame(track, request);
         },
-        close() {
-          video.removeAttribute('src');
-          video.load();
-        },
+        close: () => input.dispose(),
       };
     },
   };
