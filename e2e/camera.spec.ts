@@ -81,7 +81,7 @@ for (const clip of ['finish-60fps.mp4', 'finish-portrait-60fps.mp4']) {
   }
 }
 
-test('a tap beside the line focuses, and leaves the line in place', async ({ page }) => {
+test('a tap beside the line focuses, and does not move the line', async ({ page }) => {
   await openCamera(page);
   const lineBox = await getBox(getByTestId(page, 'move-line'));
 

@@ -6,7 +6,7 @@ import { buildLaneMarks, buildProject, buildRaceRecord } from '../test/builders'
 import { getBox, getByTestId, getByText, seedPreview } from './support/preview';
 import { swipeLeft } from './support/projects';
 
-const AWKWARD_NAMES = ["<b>O'Neil & Co</b>", 'A$&B', '山田 太郎', 'محمد', 'Nguyễn', 'W'.repeat(60)];
+const SPECIAL_NAMES = ["<b>O'Neil & Co</b>", 'A$&B', '山田 太郎', 'محمد', 'Nguyễn', 'W'.repeat(60)];
 
 async function fillNewProject(page: Page, name: string): Promise<void> {
   await getByTestId(page, 'create-project').click();
@@ -164,15 +164,15 @@ for (const { timezoneId, now } of [
   });
 }
 
-test('awkward project names appear literally', async ({ page }) => {
+test('project names with special characters appear literally', async ({ page }) => {
   await page.setViewportSize({ width: 360, height: 1200 });
   await seedPreview(page, {
-    projects: AWKWARD_NAMES.map((name, index) => buildProject({ id: `project-${index}`, name })),
+    projects: SPECIAL_NAMES.map((name, index) => buildProject({ id: `project-${index}`, name })),
   });
 
   await page.goto('/');
 
-  for (const name of AWKWARD_NAMES) {
+  for (const name of SPECIAL_NAMES) {
     await expect(getByText(page, name)).toBeVisible();
     await expect(page.getByRole('button', { name: `Actions for ${name}`, exact: true })).toBeInViewport({
       ratio: 1,
@@ -180,9 +180,11 @@ test('awkward project names appear literally', async ({ page }) => {
   }
 });
 
-test('awkward winner and event names appear literally, with the time inside the row', async ({ page }) => {
+test('winner and event names with special characters appear literally, with the time inside the row', async ({
+  page,
+}) => {
   await page.setViewportSize({ width: 360, height: 1400 });
-  const races = AWKWARD_NAMES.map((name, index) =>
+  const races = SPECIAL_NAMES.map((name, index) =>
     buildRaceRecord({
       id: `race-${index}`,
       eventName: name,
@@ -194,7 +196,7 @@ test('awkward winner and event names appear literally, with the time inside the 
 
   await page.goto('/projects/project-1');
 
-  for (const name of AWKWARD_NAMES) {
+  for (const name of SPECIAL_NAMES) {
     const row = page.getByRole('button', { name: `${name}, Recorded, won by ${name} in 10.05`, exact: true });
     await expect(row.getByText(name, { exact: true })).toHaveCount(2);
     const rowBox = await getBox(row);

@@ -20,7 +20,7 @@ interface ButtonProps extends Omit<TouchableProps, 'children'> {
   icon?: LucideIcon;
   trailingIcon?: LucideIcon;
   isCompact?: boolean;
-  /** Shows a spinner in place of the leading icon. */
+  /** Shows a spinner instead of the leading icon. */
   isBusy?: boolean;
 }
 

@@ -11,7 +11,7 @@ interface IconMedallionProps {
   iconSize?: number;
 }
 
-/** An icon inside two rings, like lanes around an infield. It illustrates a state or a dialog. */
+/** An icon inside two rings. It illustrates a state or a dialog. */
 export function IconMedallion({ icon: Icon, color = 'accentText', iconSize = 34 }: IconMedallionProps) {
   const tint = useColors()[color];
   return (

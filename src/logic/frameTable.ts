@@ -1,6 +1,6 @@
 import type { FramePosition, FrameTable } from './types';
 
-/** Stands in for the frame interval of a file that has a single frame. */
+/** Gives the frame interval of a file that has a single frame. */
 const SINGLE_FRAME_FPS = 30;
 
 export function getLastFrameIndex(table: FrameTable): number {

@@ -21,6 +21,6 @@ function convertToHtml(value: MarkupValue): string {
 }
 
 /** A template tag that escapes every string and number, so that users' text cannot become HTML. */
-export function markup(literals: TemplateStringsArray, ...values: MarkupValue[]): Markup {
+export function buildMarkup(literals: TemplateStringsArray, ...values: MarkupValue[]): Markup {
   return { html: literals.map((literal, index) => literal + convertToHtml(values[index])).join('') };
 }

@@ -4,7 +4,7 @@ import type { ResultRow } from '@/logic/results';
 import type { FinishLine, LaneMark, RecordedRace } from '@/logic/types';
 import { FINISH_LINE_COLORS } from '@/theme/colors';
 
-import { type Markup, markup } from './markup';
+import { type Markup, buildMarkup } from './markup';
 import type { RaceReport } from './raceReport';
 
 /** JPEG data URIs by frame index. A frame that could not be decoded has no entry. */
@@ -33,9 +33,9 @@ function buildFinishLine(finishLine: FinishLine): Markup {
   ];
   const lines = strokes.map(
     ({ name, color, widthPx, opacity }) =>
-      markup`<line class="${name}" x1="${x1}" y1="${y1}" x2="${x2}" y2="${y2}" stroke="${color}" stroke-width="${widthPx}" stroke-opacity="${opacity}" stroke-linecap="square"/>`,
+      buildMarkup`<line class="${name}" x1="${x1}" y1="${y1}" x2="${x2}" y2="${y2}" stroke="${color}" stroke-width="${widthPx}" stroke-opacity="${opacity}" stroke-linecap="square"/>`,
   );
-  return markup`<svg aria-hidden="true">${lines}</svg>`;
+  return buildMarkup`<svg aria-hidden="true">${lines}</svg>`;
 }
 
 function buildFigure(
@@ -47,10 +47,10 @@ function buildFigure(
   const laneText = t('common.lane', { lane: row.lane });
   const frameText = t('common.frame', { frameIndex: row.mark.frameIndex });
   const picture = imageUri
-    ? markup`<img src="${imageUri}" alt="${laneText}, ${frameText}">${buildFinishLine(race.finishLine)}`
-    : markup`<p class="placeholder muted">${t('report.frameImageUnavailable')}</p>`;
+    ? buildMarkup`<img src="${imageUri}" alt="${laneText}, ${frameText}">${buildFinishLine(race.finishLine)}`
+    : buildMarkup`<p class="placeholder muted">${t('report.frameImageUnavailable')}</p>`;
   const detail = row.name ? `${laneText} · ${frameText}` : frameText;
-  return markup`
+  return buildMarkup`
 <figure style="width: ${formatPercent(100 / columnCount)}">
   <div class="picture" style="padding-top: ${formatPercent((100 * race.videoHeightPx) / race.videoWidthPx)}">${picture}</div>
   <figcaption>
@@ -81,6 +81,6 @@ export function buildFigureRows(
   );
   return Array.from({ length: Math.ceil(figures.length / columnCount) }, (_, rowIndex) => {
     const rowFigures = figures.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount);
-    return markup`<div class="figures columns-${columnCount}">${rowFigures}</div>`;
+    return buildMarkup`<div class="figures columns-${columnCount}">${rowFigures}</div>`;
   });
 }

@@ -7,7 +7,7 @@ import type { PageFormat } from '@/services/pdfPrinter';
 import { getLaneColor, getPodiumTint } from '@/theme/colors';
 import { LOGO_SVG } from '@/theme/logo';
 
-import { type Markup, markup } from './markup';
+import { type Markup, buildMarkup } from './markup';
 import { describeCloseTie, listReportFacts, type RaceReport } from './raceReport';
 import { buildFigureRows, type FrameImagesByIndex } from './reportFigures';
 import { buildReportStyles } from './reportStyles';
@@ -17,12 +17,12 @@ const MAX_LARGE_TITLE_LENGTH = 32;
 
 function buildHeader(report: RaceReport): Markup {
   const { project, race, language } = report;
-  const venue = project.venue ? markup` · <bdi>${project.venue}</bdi>` : undefined;
+  const venue = project.venue ? buildMarkup` · <bdi>${project.venue}</bdi>` : undefined;
   const facts = listReportFacts(report).map(
     ({ name, label, value }) =>
-      markup`<span class="fact ${name}"><span class="muted">${label}</span> <b>${value}</b></span> `,
+      buildMarkup`<span class="fact ${name}"><span class="muted">${label}</span> <b>${value}</b></span> `,
   );
-  return markup`
+  return buildMarkup`
 <header>
   <div class="titles">
     <p class="project"><bdi>${project.name}</bdi></p>
@@ -35,7 +35,7 @@ function buildHeader(report: RaceReport): Markup {
 }
 
 function buildResultRow(row: ResultRow, { t }: RaceReport): Markup {
-  return markup`
+  return buildMarkup`
 <tr style="background: ${getPodiumTint(row.rank) ?? 'none'}">
   <td class="rank">${row.rankText}</td>
   <td><span class="lane-chip" style="background: ${getLaneColor(row.lane)}">${row.lane}</span></td>
@@ -48,7 +48,7 @@ function buildResultRow(row: ResultRow, { t }: RaceReport): Markup {
 
 function buildResultsTable(rows: readonly ResultRow[], report: RaceReport): Markup {
   const { t } = report;
-  return markup`
+  return buildMarkup`
 <table class="results">
   <thead><tr>
     <th>${t('results.table.rank')}</th>
@@ -67,7 +67,7 @@ function buildNotes(rows: readonly ResultRow[], { t }: RaceReport): Markup[] {
   const outcomes = new Set(rows.flatMap(({ outcome }) => (outcome === 'finished' ? [] : outcome)));
   const legend = [...outcomes].map((outcome) => t(`report.outcome.${outcome}`)).join(' · ');
   const notes = [...findCloseTies(rows).map((tie) => describeCloseTie(tie, t)), legend];
-  return notes.filter(Boolean).map((note) => markup`<p class="notes muted">${note}</p>`);
+  return notes.filter(Boolean).map((note) => buildMarkup`<p class="notes muted">${note}</p>`);
 }
 
 function buildBookmarks({ race, precision, t }: RaceReport): Markup | undefined {
@@ -75,19 +75,19 @@ function buildBookmarks({ race, precision, t }: RaceReport): Markup | undefined 
   const rows = [...race.bookmarks]
     .sort((first, second) => first.frameIndex - second.frameIndex)
     .map(
-      ({ label, frameIndex, timeTicks }) => markup`
+      ({ label, frameIndex, timeTicks }) => buildMarkup`
 <tr>
   <td class="name"><bdi>${label || t('report.unnamedBookmark')}</bdi></td>
   <td class="detail">${t('common.frame', { frameIndex })}</td>
   <td class="time">${formatRaceTime(getElapsedTime(race, timeTicks), precision)}</td>
 </tr>`,
     );
-  return markup`<h2>${t('report.bookmarks')}</h2><table class="bookmarks"><tbody>${rows}</tbody></table>`;
+  return buildMarkup`<h2>${t('report.bookmarks')}</h2><table class="bookmarks"><tbody>${rows}</tbody></table>`;
 }
 
 function buildFooter({ project, race, t }: RaceReport): Markup {
   const frameDurationMs = formatMilliseconds(1, race.fps);
-  return markup`
+  return buildMarkup`
 <footer class="muted">
   <p><bdi>${race.eventName}</bdi> · <bdi>${project.name}</bdi></p>
   <p>${t('report.footer', { frameDurationMs })}</p>
@@ -98,11 +98,11 @@ function buildFooter({ project, race, t }: RaceReport): Markup {
 function buildFigureSection(figureRows: readonly Markup[], report: RaceReport): Markup[] {
   const footer = buildFooter(report);
   if (figureRows.length === 0) return [footer];
-  const heading = markup`<h2>${report.t('report.frameImages')}</h2>`;
+  const heading = buildMarkup`<h2>${report.t('report.frameImages')}</h2>`;
   return figureRows.map((figureRow, index) => {
     const isFirst = index === 0;
     const isLast = index === figureRows.length - 1;
-    return markup`<div class="unbroken">${isFirst ? heading : undefined}${figureRow}${isLast ? footer : undefined}</div>`;
+    return buildMarkup`<div class="unbroken">${isFirst ? heading : undefined}${figureRow}${isLast ? footer : undefined}</div>`;
   });
 }
 
@@ -113,7 +113,7 @@ export function buildReportHtml(
   pageFormat: PageFormat,
 ): string {
   const rows = computeResults(report.race, report.precision);
-  return markup`<!DOCTYPE html>
+  return buildMarkup`<!DOCTYPE html>
 <html lang="${report.language}">
 <head>
 <meta charset="utf-8">

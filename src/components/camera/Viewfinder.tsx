@@ -43,7 +43,7 @@ interface ViewfinderProps {
   onClose(): void;
 }
 
-/** `frameSize` outlives its session, so that the line stays in place while the camera is reconfigured. */
+/** `frameSize` outlives its session, so that the line does not move while the camera is reconfigured. */
 function useCameraStatus() {
   const [state, setState] = useState<{ status: CameraStatus; frameSize?: Size }>({
     status: { kind: 'starting' },

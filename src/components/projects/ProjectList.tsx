@@ -41,7 +41,7 @@ export function ProjectList({ summaries, savedProject, onOpenMenu, onDelete }: P
       data={summaries}
       keyExtractor={({ project }) => project.id}
       CellRendererComponent={ListCell}
-      // By default the list holds its first row in place, which would hide a project inserted above it.
+      // By default the list keeps its first visible row at the same offset, which would hide a project inserted above it.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       ListHeaderComponent={<SectionLabel style={styles.label}>{t('projects.title')}</SectionLabel>}

@@ -148,7 +148,7 @@ const useStyles = createThemedStyles((colors) => ({
   rank: { width: 46 },
   lane: { width: 44 },
   athlete: { flex: 1, alignItems: 'flex-start', paddingRight: SPACING.sm },
-  // Shrunk to its content, a right-to-left name starts in the same column as any other.
+  // Shrunk to its content, a right-to-left name starts at the same x as every other name.
   name: { maxWidth: '100%' },
   times: { alignItems: 'flex-end' },
   longTime: { fontSize: 15 },

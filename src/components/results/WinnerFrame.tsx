@@ -75,7 +75,7 @@ export function WinnerFrame({ race, frameIndex, names, onPress }: WinnerFramePro
   );
 }
 
-/** The image and the line are placed by the same rectangle, so no crop can separate them. */
+/** The image and the line are positioned by the same rectangle, so no crop can separate them. */
 function CroppedFrame({
   race,
   imageUri,

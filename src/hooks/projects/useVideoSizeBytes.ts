@@ -5,7 +5,7 @@ import type { RaceRecord } from '@/logic/types';
 import { useServices } from '@/services/ServicesContext';
 import type { VideoFiles } from '@/services/videoFiles';
 
-/** The phone reads a file's size synchronously, so the event loop gets a turn after this many files. */
+/** The phone reads a file's size synchronously, so the loop yields after this many files. */
 const BATCH_SIZE = 50;
 
 /** A finished recording never changes, so each file is read once for the lifetime of `sizesByUri`. */

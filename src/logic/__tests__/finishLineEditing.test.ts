@@ -71,7 +71,7 @@ describe('dragLineHandle', () => {
 });
 
 describe('getHandlePoints', () => {
-  it('places the handles in the view when the stored points are cropped', () => {
+  it('positions the handles in the view when the stored points are cropped', () => {
     const horizontalLine = buildFinishLine({ x1: 0.1, y1: 0.5, x2: 0.9, y2: 0.5 });
 
     expect(getHandlePoints(horizontalLine, CROPPED_LANDSCAPE)).toEqual({

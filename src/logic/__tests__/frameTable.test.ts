@@ -25,7 +25,7 @@ it.each([
   [0, 12],
   [2, 62],
   [3, 122],
-])('places the interior of frame %i at tick %i of the file', (frameIndex, expectedTicks) => {
+])('locates the interior of frame %i at tick %i of the file', (frameIndex, expectedTicks) => {
   expect(getFrameInteriorSeconds(OFFSET_TABLE, frameIndex)).toBeCloseTo(expectedTicks / 600, 9);
 });
 

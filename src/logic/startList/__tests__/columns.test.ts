@@ -152,7 +152,7 @@ describe('without a header', () => {
     ['a bib number after the lane', '100m,3,7,Ana\n100m,4,2,Li'],
     ['a bib number at the end', '100m,3,Ana,412\n100m,4,Li,87'],
     ['a fourth column of text', '100m,3,Ana,Red\n100m,4,Li,Blue'],
-    ['a heat number in place of the event', '1,3,Ana\n1,4,Li'],
+    ['a heat number instead of the event', '1,3,Ana\n1,4,Li'],
     ['two columns', '3,Ana\n4,Li'],
     ['one column', 'Ana\nLi'],
   ])('asks for a header when the list has %s', (_, text) => {
