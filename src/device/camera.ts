@@ -1,9 +1,5 @@
 import { Platform } from 'react-native';
-import {
-  getDefaultCameraDevice,
-  type PermissionStatus as NativePermissionStatus,
-  VisionCamera,
-} from 'react-native-vision-camera';
+import { type PermissionStatus as NativePermissionStatus, VisionCamera } from 'react-native-vision-camera';
 
 import { FRAME_RATES } from '@/logic/constants';
 import type { CameraService, PermissionStatus } from '@/services/camera';
@@ -21,7 +17,8 @@ export function createDeviceCamera(): CameraService {
   return {
     // Both platforms list devices and their formats without the camera permission.
     async getSupportedFrameRates() {
-      const device = await getDefaultCameraDevice('back');
+      const deviceFactory = await VisionCamera.createDeviceFactory();
+      const device = deviceFactory.getDefaultCamera('back');
       return device ? FRAME_RATES.filter((fps) => device.supportsFPS(fps)) : [];
     },
     getPermissionStatus: (permission) =>
