@@ -61,8 +61,9 @@ export function createRepository(store: KeyValueStore): Repository {
 
   /** Refuses a value that the next launch could not parse, so that it never replaces a readable one. */
   async function putRecord<Data>(key: string, data: Data, schema: StoredSchema<Data>): Promise<void> {
-    const storedValue = schema.parse({ schemaVersion: SCHEMA_VERSION, data });
-    await store.setValue(key, JSON.stringify(storedValue));
+    const value = JSON.stringify({ schemaVersion: SCHEMA_VERSION, data });
+    schema.parse(JSON.parse(value));
+    await store.setValue(key, value);
   }
 
   return {

@@ -17,24 +17,21 @@ import type { FrameRate, Project, RaceRecord, Settings } from '@/logic/types';
 
 export const SCHEMA_VERSION = 1;
 
-/** JSON would store an infinite number as null, which the next launch could not parse. */
-const finiteNumber = z.number().finite();
-
 function createIntegerSchema({ min, max }: Range) {
-  return finiteNumber.int().min(min).max(max);
+  return z.number().int().min(min).max(max);
 }
 
 const schemaVersion = z.literal(SCHEMA_VERSION);
 const lane = createIntegerSchema(LANE_RANGE);
 const lineWidth = createIntegerSchema(LINE_WIDTH_RANGE);
-const rate = finiteNumber.positive();
-const zoom = z.optional(finiteNumber);
-const framePosition = { frameIndex: finiteNumber, timeTicks: finiteNumber, timeMs: finiteNumber };
+const rate = z.number().positive();
+const zoom = z.optional(z.number());
+const framePosition = { frameIndex: z.number(), timeTicks: z.number(), timeMs: z.number() };
 const finishLine = z.object({
-  x1: finiteNumber,
-  y1: finiteNumber,
-  x2: finiteNumber,
-  y2: finiteNumber,
+  x1: z.number(),
+  y1: z.number(),
+  x2: z.number(),
+  y2: z.number(),
   widthPx: lineWidth,
 });
 
@@ -54,9 +51,9 @@ const project = z.object({
   name: z.string(),
   venue: z.optional(z.string()),
   date: z.string().date(),
-  createdAt: finiteNumber,
-  updatedAt: finiteNumber,
-  deletedAt: z.optional(finiteNumber),
+  createdAt: z.number(),
+  updatedAt: z.number(),
+  deletedAt: z.optional(z.number()),
 });
 
 const raceBase = {
@@ -66,12 +63,12 @@ const raceBase = {
   laneCount: lane,
   requestedFps: z.custom<FrameRate>((value) => FRAME_RATES.some((fps) => fps === value)),
   athletes: z.array(z.object({ lane, name: z.string(), status: z.optional(z.enum(LANE_STATUSES)) })),
-  createdAt: finiteNumber,
+  createdAt: z.number(),
   pendingRecording: z.optional(
-    z.object({ videoUri: z.string(), finishLine, zoom, startOffsetMs: z.optional(finiteNumber) }),
+    z.object({ videoUri: z.string(), finishLine, zoom, startOffsetMs: z.optional(z.number()) }),
   ),
   obsoleteVideoUris: z.optional(z.array(z.string())),
-  deletedAt: z.optional(finiteNumber),
+  deletedAt: z.optional(z.number()),
 };
 
 const draftRace = z.object({ ...raceBase, status: z.literal('draft') });
@@ -79,27 +76,27 @@ const draftRace = z.object({ ...raceBase, status: z.literal('draft') });
 const recordedRace = z.object({
   ...raceBase,
   status: z.enum(['recorded', 'reviewed']),
-  recordedAt: finiteNumber,
+  recordedAt: z.number(),
   videoUri: z.string(),
-  videoWidthPx: finiteNumber,
-  videoHeightPx: finiteNumber,
-  durationMs: finiteNumber,
+  videoWidthPx: z.number(),
+  videoHeightPx: z.number(),
+  durationMs: z.number(),
   fps: rate,
   timescale: rate,
   finishLine,
   zoom,
   startMethod: z.enum(START_METHODS),
-  startFrameIndex: finiteNumber,
-  startTimeTicks: finiteNumber,
-  startOffsetMs: finiteNumber,
+  startFrameIndex: z.number(),
+  startTimeTicks: z.number(),
+  startOffsetMs: z.number(),
   laneMarks: z.array(z.object({ lane, ...framePosition })),
   bookmarks: z.array(z.object({ id: z.string(), label: z.optional(z.string()), ...framePosition })),
   reviewSessions: z.array(
     z.object({
       id: z.string(),
-      openedAt: finiteNumber,
-      closedAt: z.optional(finiteNumber),
-      marksChanged: finiteNumber,
+      openedAt: z.number(),
+      closedAt: z.optional(z.number()),
+      marksChanged: z.number(),
     }),
   ),
 });

@@ -16,16 +16,16 @@ const DURATION_TOLERANCE_SECONDS = 0.5;
 
 async function readFrameTicks(track: InputVideoTrack, timescale: number): Promise<number[]> {
   const sink = new EncodedPacketSink(track);
-  const ticks = new Set<number>();
+  const ticks: number[] = [];
   let endSeconds = 0;
   let packet = await sink.getFirstPacket(METADATA_ONLY);
   while (packet) {
     // A negative timestamp belongs to a frame that the edit list hides.
-    if (packet.timestamp >= 0) ticks.add(Math.round(packet.timestamp * timescale));
+    if (packet.timestamp >= 0) ticks.push(Math.round(packet.timestamp * timescale));
     endSeconds = Math.max(endSeconds, packet.timestamp + packet.duration);
     packet = await sink.getNextPacket(packet, METADATA_ONLY);
   }
-  if (ticks.size === 0) throw new InvalidVideoError('The video track has no frames');
+  if (ticks.length === 0) throw new InvalidVideoError('The video track has no frames');
 
   // The sink stops silently at the end of the file. A fragmented file, which is what a killed iOS recording
   // leaves, declares no duration and keeps its readable frames.
@@ -36,7 +36,9 @@ async function readFrameTicks(track: InputVideoTrack, timescale: number): Promis
     );
   }
   // Packets are in decode order, which differs from presentation order when there are B-frames.
-  return Array.from(Float64Array.from(ticks).sort());
+  ticks.sort((first, second) => first - second);
+  // Two samples with one timestamp are displayed as one frame.
+  return ticks.filter((value, index) => value !== ticks[index - 1]);
 }
 
 async function parseFrameTable(input: Input): Promise<FrameTable> {
