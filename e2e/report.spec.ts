@@ -6,7 +6,13 @@ import { buildFramePosition, buildProject } from '../test/builders';
 
 import { getBox, type PreviewSeed, seedPreview } from './support/preview';
 import { printToPdf } from './support/printedPdf';
-import { buildClipRace, type ClipName, exportReport, readReportBarcodes, RESULTS_URL } from './support/results';
+import {
+  buildClipRace,
+  type ClipName,
+  exportReport,
+  readReportBarcodes,
+  RESULTS_URL,
+} from './support/results';
 
 interface Scenario {
   clip: ClipName;
@@ -24,7 +30,9 @@ async function exportScenario(page: Page, { clip, race, seed, query = '' }: Scen
 
 test.use({ viewport: { width: 820, height: 1180 } });
 
-test('acceptance check 10: the PDF lists 8 marked lanes in rank order, with their finish frames', async ({ page }) => {
+test('acceptance check 10: the PDF lists 8 marked lanes in rank order, with their finish frames', async ({
+  page,
+}) => {
   const report = await exportScenario(page, { clip: 'finish-60fps.mp4' });
 
   await expect(report.locator('.results tbody tr')).toHaveText([
@@ -41,14 +49,24 @@ test('acceptance check 10: the PDF lists 8 marked lanes in rank order, with thei
 });
 
 const EXACT_FRAME_CASES: { name: string; clip: ClipName; frameIndexes: number[] }[] = [
-  { name: 'adjacent frames at 240 fps', clip: 'finish-240fps.mp4', frameIndexes: [2398, 2399, 2400, 2401, 2402, 2403, 2404, 3119] },
-  { name: 'frames beside dropped frames', clip: 'finish-dropped-frames.mp4', frameIndexes: [199, 200, 403, 404, 492, 493, 581, 759] },
+  {
+    name: 'adjacent frames at 240 fps',
+    clip: 'finish-240fps.mp4',
+    frameIndexes: [2398, 2399, 2400, 2401, 2402, 2403, 2404, 3119],
+  },
+  {
+    name: 'frames beside dropped frames',
+    clip: 'finish-dropped-frames.mp4',
+    frameIndexes: [199, 200, 403, 404, 492, 493, 581, 759],
+  },
   { name: 'a rotated video', clip: 'finish-portrait-60fps.mp4', frameIndexes: [600, 601, 779] },
 ];
 
 for (const { name, clip, frameIndexes } of EXACT_FRAME_CASES) {
   test(`each image is its mark's frame, for ${name}`, async ({ page }) => {
-    const frameIndexByLane = Object.fromEntries(frameIndexes.map((frameIndex, index) => [index + 1, frameIndex]));
+    const frameIndexByLane = Object.fromEntries(
+      frameIndexes.map((frameIndex, index) => [index + 1, frameIndex]),
+    );
 
     const report = await exportScenario(page, { clip, race: { frameIndexByLane } });
 
@@ -59,7 +77,10 @@ for (const { name, clip, frameIndexes } of EXACT_FRAME_CASES) {
 test('the line is drawn at its stored position and width on the image', async ({ page }) => {
   const finishLine = { x1: 0.25, y1: 0.2, x2: 0.25, y2: 0.8, widthPx: 12 };
 
-  const report = await exportScenario(page, { clip: 'finish-60fps.mp4', race: { finishLine, frameIndexByLane: { 3: 600 } } });
+  const report = await exportScenario(page, {
+    clip: 'finish-60fps.mp4',
+    race: { finishLine, frameIndexByLane: { 3: 600 } },
+  });
 
   const imageBox = await getBox(report.locator('figure img'));
   const band = report.locator('figure line.band');
@@ -91,8 +112,15 @@ const BOOKMARKS = [
   { id: 'bookmark-2', ...buildFramePosition(30) },
 ];
 const LONG_TEXTS: Omit<Scenario, 'clip'> = {
-  race: { eventName: 'W'.repeat(60), athletes: buildAthletes(SPECIAL_NAMES, { 2: 'dq' }), bookmarks: BOOKMARKS },
-  seed: { projects: [buildProject({ name: "<b>O'Neil & Co</b>", venue: 'ملعب 2' })], settings: { language: 'de', precision: 'frame' } },
+  race: {
+    eventName: 'W'.repeat(60),
+    athletes: buildAthletes(SPECIAL_NAMES, { 2: 'dq' }),
+    bookmarks: BOOKMARKS,
+  },
+  seed: {
+    projects: [buildProject({ name: "<b>O'Neil & Co</b>", venue: 'ملعب 2' })],
+    settings: { language: 'de', precision: 'frame' },
+  },
 };
 
 const PRINT_CASES: (Scenario & { name: string; imageCount: number })[] = [

@@ -23,6 +23,9 @@ export const SPECIAL_NAMES = [
   '"><img src=x>',
 ];
 
-export function buildAthletes(names: readonly string[], statusByLane: Record<number, Athlete['status']> = {}): Athlete[] {
+export function buildAthletes(
+  names: readonly string[],
+  statusByLane: Record<number, Athlete['status']> = {},
+): Athlete[] {
   return names.map((name, index) => ({ lane: index + 1, name, status: statusByLane[index + 1] }));
 }

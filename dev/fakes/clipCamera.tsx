@@ -1,4 +1,3 @@
-
 import { AppText } from '@/components/AppText';
 import type { Size } from '@/logic/frameGeometry';
 import { estimateRecordingMinutes } from '@/logic/recordingStorage';

@@ -1,4 +1,3 @@
-
 import { FRAME_RATES } from '@/logic/constants';
 import type { CameraService } from '@/services/camera';
 import { File } from 'expo-file-system';

@@ -1,4 +1,3 @@
-
 import { App } from '@/App';
 import { createDeviceServices } from '@/device/deviceServices';
 import { registerRootComponent } from 'expo';

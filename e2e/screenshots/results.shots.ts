@@ -37,7 +37,10 @@ const TABLE_SCENARIOS: Record<string, Scenario> = {
   'no-marks': { race: { laneMarks: [] } },
   'close-tie': {
     clip: 'finish-240fps.mp4',
-    race: { athletes: buildAthletes(TYPICAL_NAMES.slice(0, 4)), frameIndexByLane: { 1: 2532, 2: 2475, 3: 2401, 4: 2402 } },
+    race: {
+      athletes: buildAthletes(TYPICAL_NAMES.slice(0, 4)),
+      frameIndexByLane: { 1: 2532, 2: 2475, 3: 2401, 4: 2402 },
+    },
   },
   'dnf-dns-dq-empty': {
     race: {
@@ -46,7 +49,9 @@ const TABLE_SCENARIOS: Record<string, Scenario> = {
       frameIndexByLane: { 3: 600, 4: 605, 5: 612, 6: 612 },
     },
   },
-  'start-not-set': { race: { startMethod: 'notSet', startFrameIndex: 0, startTimeTicks: 0, startOffsetMs: 0 } },
+  'start-not-set': {
+    race: { startMethod: 'notSet', startFrameIndex: 0, startTimeTicks: 0, startOffsetMs: 0 },
+  },
   'frame-precision-special-names': {
     race: { athletes: buildAthletes(SPECIAL_NAMES) },
     seed: { settings: { precision: 'frame' } },

@@ -20,7 +20,10 @@ export const RESULTS_URL = '/races/race-1/results';
 /** A race on a bundled clip. `frameIndexByLane` defaults to the clip's real crossings. */
 export async function buildClipRace(
   clipName: ClipName,
-  { frameIndexByLane, ...overrides }: Partial<RecordedRace> & { frameIndexByLane?: Record<number, number> } = {},
+  {
+    frameIndexByLane,
+    ...overrides
+  }: Partial<RecordedRace> & { frameIndexByLane?: Record<number, number> } = {},
 ): Promise<RecordedRace> {
   const clip = clipDescriptions[clipName];
   const bytes = await readFile(path.resolve(__dirname, '../../dev/clips', clipName));
