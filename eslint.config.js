@@ -61,6 +61,7 @@ module.exports = defineConfig([
   expoConfig,
   {
     linterOptions: { noInlineConfig: true },
+    settings: { 'import/internal-regex': '^@/' },
     rules: {
       'no-empty': 'error',
       'no-nested-ternary': 'error',
@@ -75,7 +76,6 @@ module.exports = defineConfig([
         'error',
         {
           groups: [['builtin', 'external'], 'internal', 'parent', 'sibling'],
-          pathGroups: [{ pattern: '@/**', group: 'internal' }],
           alphabetize: { order: 'asc', caseInsensitive: true },
           'newlines-between': 'always',
         },

@@ -1,5 +1,6 @@
-import type { FrameRate } from '@/logic/types';
 import { Asset } from 'expo-asset';
+
+import type { FrameRate } from '@/logic/types';
 
 import clip120 from './clips/finish-120fps.mp4';
 import clip240 from './clips/finish-240fps.mp4';

@@ -1,6 +1,7 @@
-import { App } from '@/App';
 import { registerRootComponent } from 'expo';
 import { Suspense, use } from 'react';
+
+import { App } from '@/App';
 
 import { parsePreviewParameters } from './previewParameters';
 import { createPreviewServices } from './previewServices';

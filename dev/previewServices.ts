@@ -1,7 +1,8 @@
+import { randomUUID } from 'expo-crypto';
+
 import { createDeviceKeyValueStore } from '@/device/keyValueStore';
 import { createDeviceVideoPlayer } from '@/device/videoPlayer';
 import type { Services } from '@/services/services';
-import { randomUUID } from 'expo-crypto';
 
 import { createFakeCamera } from './fakes/fakeCamera';
 import { createFakeFilePicker } from './fakes/fakeFilePicker';

@@ -1,3 +1,7 @@
+import { useVideoPlayer, type VideoPlayer, VideoView } from 'expo-video';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
 import { AppText } from '@/components/AppText';
 import type { Size } from '@/logic/frameGeometry';
 import { estimateRecordingMinutes } from '@/logic/recordingStorage';
@@ -10,9 +14,6 @@ import type {
   RecordingOptions,
 } from '@/services/camera';
 import { VIDEO_COLORS } from '@/theme/colors';
-import { useVideoPlayer, type VideoPlayer, VideoView } from 'expo-video';
-import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 const CALL_DELAY_MS = 2000;
 /** `setTimeout` fires at once for a longer delay. */

@@ -1,6 +1,7 @@
+import { File } from 'expo-file-system';
+
 import { FRAME_RATES } from '@/logic/constants';
 import type { CameraService } from '@/services/camera';
-import { File } from 'expo-file-system';
 
 import { findClipAsset, getClipName } from '../bundledClips';
 import clipDescriptions from '../clips/expected.json';

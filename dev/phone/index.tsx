@@ -1,6 +1,7 @@
+import { registerRootComponent } from 'expo';
+
 import { App } from '@/App';
 import { createDeviceServices } from '@/device/deviceServices';
-import { registerRootComponent } from 'expo';
 
 import { createBundledClipCamera } from './bundledClipCamera';
 

@@ -1,7 +1,8 @@
+import { readFile, stat } from 'node:fs/promises';
+
 import { createI18n } from '@/i18n/createI18n';
 import { formatRowProblem, formatStartListRejection } from '@/i18n/formatStartListError';
 import { readStartListFile } from '@/logic/startList/parseStartList';
-import { readFile, stat } from 'node:fs/promises';
 
 import { runFileCommand } from './runFileCommand';
 

@@ -1,5 +1,6 @@
-import { readFrameTable } from '@/video/readFrameTable';
 import { openAsBlob } from 'node:fs';
+
+import { readFrameTable } from '@/video/readFrameTable';
 
 import { createBlobReader } from '../blobReader';
 

@@ -1,7 +1,8 @@
-import { PALETTES } from '@/theme/colors';
-import { LOGO_GLYPH_SVG, LOGO_SVG } from '@/theme/logo';
 import { chromium } from '@playwright/test';
 import path from 'node:path';
+
+import { PALETTES } from '@/theme/colors';
+import { LOGO_GLYPH_SVG, LOGO_SVG } from '@/theme/logo';
 
 import { findChromium } from './chromium';
 
