@@ -93,12 +93,15 @@ test('review history', async ({ page }) => {
 
 test('PDF progress', async ({ page }) => {
   await openResults(page);
-  // Holds the export at its fourth frame, by withholding the `seeked` events from then on.
+  // Holds the export at its fourth frame: each frame has its own decoder, and the fourth never outputs.
   await page.evaluate(() => {
-    const { addEventListener } = EventTarget.prototype;
-    let seekCount = 0;
-    HTMLVideoElement.prototype.addEventListener = function (type: string, listener: EventListener) {
-      if (type !== 'seeked' || ++seekCount < 4) addEventListener.call(this, type, listener);
+    const { decode, flush } = VideoDecoder.prototype;
+    const decoders = new Set<VideoDecoder>();
+    VideoDecoder.prototype.flush = function () {
+      return decoders.add(this).size < 4 ? flush.call(this) : new Promise(() => undefined);
+    };
+    VideoDecoder.prototype.decode = function (chunk) {
+      if (decoders.add(this).size < 4) decode.call(this, chunk);
     };
   });
   await getByTestId(page, 'export-pdf').click();
