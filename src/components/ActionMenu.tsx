@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useIsWindowShort } from '@/hooks/useIsWindowShort';
 import { useSheetSelection } from '@/hooks/useSheetSelection';
 import { createThemedStyles, useColors } from '@/theme/ColorSchemeContext';
 import { RADIUS, SPACING } from '@/theme/metrics';
@@ -11,6 +12,9 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Touchable } from './Touchable';
+
+/** A short window shows this many rows without scrolling. A longer menu takes two columns there. */
+const MAX_SHORT_WINDOW_ROW_COUNT = 4;
 
 export interface MenuAction {
   label: string;
@@ -36,15 +40,19 @@ interface ActionMenuProps {
 export function ActionMenu({ isOpen, title, actions, onClose }: ActionMenuProps) {
   const { t } = useTranslation();
   const { selectAction, runSelectedAction } = useSheetSelection(onClose);
+  const styles = useStyles();
+  const hasTwoColumns = useIsWindowShort() && actions.length > MAX_SHORT_WINDOW_ROW_COUNT;
   // Cancel lifts a destructive row above the position of its confirmation's buttons, so a double tap cannot confirm.
   const footer = actions.some(({ isDestructive }) => isDestructive) ? (
     <Button label={t('common.cancel')} variant="secondary" onPress={onClose} />
   ) : undefined;
   return (
     <Sheet isOpen={isOpen} title={title} onClose={onClose} onDismissed={runSelectedAction} footer={footer}>
-      <View>
+      <View style={hasTwoColumns && styles.columns}>
         {actions.map((action) => (
-          <ActionRow key={action.label} action={action} onPress={() => selectAction(action.onSelect)} />
+          <View key={action.label} style={hasTwoColumns && styles.column}>
+            <ActionRow action={action} onPress={() => selectAction(action.onSelect)} />
+          </View>
         ))}
       </View>
     </Sheet>
@@ -87,6 +95,8 @@ function ActionRow({ action, onPress }: { action: MenuAction; onPress(): void })
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  columns: { flexDirection: 'row', flexWrap: 'wrap' },
+  column: { width: '50%', justifyContent: 'center', paddingRight: SPACING.md },
   row: {
     minHeight: 56,
     flexDirection: 'row',
